@@ -1,0 +1,3 @@
+from chamak.cli import cli
+
+cli()

@@ -1,0 +1,20 @@
+"""The server's links to the outside. The dev entry and the tests pass stand-ins instead."""
+
+from dataclasses import dataclass
+
+from chamak.accounts.identity import GoogleIdentityVerifier, IdentityVerifier
+from chamak.core.clock import Clock, SystemClock
+from chamak.core.settings import Settings
+
+
+@dataclass(frozen=True)
+class Adapters:
+    clock: Clock
+    identity_verifier: IdentityVerifier
+
+
+def create_production_adapters(settings: Settings) -> Adapters:
+    return Adapters(
+        clock=SystemClock(),
+        identity_verifier=GoogleIdentityVerifier(settings.google_client_ids),
+    )

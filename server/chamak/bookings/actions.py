@@ -1,0 +1,73 @@
+"""What the parties can do with an existing booking. Each takes a booking from `lock_booking`."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from chamak.accounts.models import Role
+from chamak.bookings.calendar import check_date_is_bookable, get_change_deadline
+from chamak.bookings.creation import report_slot_conflict
+from chamak.bookings.models import Booking, BookingEventType, BookingStatus
+from chamak.bookings.schemas import BookingSchedule
+from chamak.bookings.transitions import apply_transition, check_transition
+from chamak.context import UserContext
+from chamak.core.errors import ConflictError
+from chamak.providers.models import ProviderProfile
+from chamak.providers.queries import build_eligibility_condition
+
+
+def check_change_deadline(context: UserContext, booking: Booking) -> None:
+    if context.role is Role.CUSTOMER and get_change_deadline(booking.date, context.today) is None:
+        raise ConflictError("change_deadline_passed")
+
+
+async def cancel_booking(context: UserContext, booking: Booking, reason: str) -> None:
+    check_transition(booking, BookingEventType.CANCELLED)
+    check_change_deadline(context, booking)
+    booking.cancel_reason = reason
+    await apply_transition(context, booking, BookingEventType.CANCELLED, reason)
+
+
+async def reschedule_booking(context: UserContext, booking: Booking, body: BookingSchedule) -> None:
+    check_transition(booking, BookingEventType.RESCHEDULED)
+    if (booking.date, booking.slot) == (body.date, body.slot):
+        return
+    check_change_deadline(context, booking)
+    # An admin can also move a visit to today, for example from the morning to the afternoon.
+    if not (context.role is Role.ADMIN and body.date == context.today):
+        check_date_is_bookable(body.date, context.today)
+    booking.date = body.date
+    booking.slot = body.slot
+    with report_slot_conflict():
+        await context.db.flush()
+    await apply_transition(context, booking, BookingEventType.RESCHEDULED)
+
+
+async def assign_booking(context: UserContext, booking: Booking, provider_id: UUID) -> None:
+    check_transition(booking, BookingEventType.ASSIGNED)
+    if booking.date < context.today:
+        raise ConflictError("booking_date_passed")
+    # The shared lock makes a concurrent revocation wait, so that it sees this assignment.
+    eligible_id = await context.db.scalar(
+        select(ProviderProfile.user_id)
+        .where(ProviderProfile.user_id == provider_id, build_eligibility_condition(booking.pincode))
+        .with_for_update(read=True)
+    )
+    if eligible_id is None:
+        raise ConflictError("provider_not_eligible", field="providerId", pincode=booking.pincode)
+    if booking.provider_id == provider_id:
+        return
+    if booking.status is BookingStatus.ASSIGNED:
+        await apply_transition(context, booking, BookingEventType.UNASSIGNED)
+    booking.provider_id = provider_id
+    await apply_transition(context, booking, BookingEventType.ASSIGNED)
+
+
+async def start_booking(context: UserContext, booking: Booking) -> None:
+    """Starting a job that is already in progress succeeds, so that a retry is safe."""
+    if booking.status is not BookingStatus.IN_PROGRESS:
+        await apply_transition(context, booking, BookingEventType.STARTED)
+
+
+async def decline_booking(context: UserContext, booking: Booking, reason: str) -> None:
+    await apply_transition(context, booking, BookingEventType.DECLINED, reason)

@@ -1,0 +1,113 @@
+"""Reads one booking with everything that the caller's role may see."""
+
+from uuid import UUID
+
+from sqlalchemy import case, select
+
+from chamak.accounts.models import Role
+from chamak.bookings.calendar import get_change_deadline
+from chamak.bookings.listing import (
+    IS_CUSTOMER_VISIBLE,
+    IS_PROVIDER_VISIBLE,
+    SELECT_SUMMARIES_WITH_ACCESS,
+    Customer,
+    Provider,
+    build_summary_fields,
+    is_site_access_visible,
+)
+from chamak.bookings.models import ACTIVE_STATUSES, Booking, BookingEvent, BookingEventType
+from chamak.bookings.queries import build_visibility_condition
+from chamak.bookings.schemas import BookingDetail, BookingEventResponse, SiteAccess
+from chamak.context import UserContext
+from chamak.core.errors import NotFoundError
+from chamak.core.messages import select_translation
+from chamak.reports.models import Rating, Report
+from chamak.reports.schemas import ChecklistAnswer, ReportResponse
+from chamak.sites.models import Site
+
+SELECT_DETAIL = (
+    SELECT_SUMMARIES_WITH_ACCESS.add_columns(
+        Booking,
+        Report,
+        Rating,
+        Site.panel_count,
+        Site.deleted_at.is_not(None).label("site_deleted"),
+        case((IS_CUSTOMER_VISIBLE, Customer.name)).label("customer_name"),
+        case((IS_CUSTOMER_VISIBLE, Customer.phone)).label("customer_phone"),
+        case((IS_PROVIDER_VISIBLE, Provider.phone)).label("provider_phone"),
+    )
+    .outerjoin(Report, Report.booking_id == Booking.id)
+    .outerjoin(Rating, Rating.booking_id == Booking.id)
+)
+
+# Other reasons are notes between one party and the operator.
+EVENT_TYPES_WITH_PUBLIC_REASON = {BookingEventType.CANCELLED, BookingEventType.INCIDENT}
+
+
+async def list_events(context: UserContext, booking_id: UUID) -> list[BookingEventResponse]:
+    statement = (
+        select(BookingEvent).where(BookingEvent.booking_id == booking_id).order_by(BookingEvent.id)
+    )
+    is_admin = context.role is Role.ADMIN
+    if not is_admin:
+        statement = statement.where(BookingEvent.type != BookingEventType.ESCALATION_RESOLVED)
+    return [
+        BookingEventResponse(
+            type=event.type,
+            actor_role=event.actor_role,
+            reason=event.reason
+            if is_admin or event.type in EVENT_TYPES_WITH_PUBLIC_REASON
+            else None,
+            created_at=event.created_at,
+        )
+        for event in await context.db.scalars(statement)
+    ]
+
+
+def build_report_response(report: Report, checklist_items: list[str]) -> ReportResponse:
+    return ReportResponse(
+        checklist=[
+            ChecklistAnswer(item=item, ok=is_ok)
+            for item, is_ok in zip(checklist_items, report.checklist_results, strict=True)
+        ],
+        before_photos=report.before_photos,
+        after_photos=report.after_photos,
+        notes=report.notes,
+        issues=report.issues,
+        submitted_at=report.submitted_at,
+    )
+
+
+async def get_booking_detail(context: UserContext, booking_id: UUID) -> BookingDetail:
+    statement = SELECT_DETAIL.where(Booking.id == booking_id, build_visibility_condition(context))
+    row = (await context.db.execute(statement)).first()
+    if row is None:
+        raise NotFoundError("booking_not_found")
+    booking: Booking = row.Booking
+    language = context.language
+    checklist_items = select_translation(language, booking.checklist, booking.checklist_hi)
+    has_site_access = is_site_access_visible(context, booking.status)
+    has_provider_phone = context.role is not Role.CUSTOMER or booking.status in ACTIVE_STATUSES
+    return BookingDetail.model_validate(
+        build_summary_fields(context, row)
+        | {
+            "customer_id": booking.customer_id,
+            "customer_name": row.customer_name if has_site_access else None,
+            "customer_phone": row.customer_phone if context.role is not Role.PROVIDER else None,
+            "provider_phone": row.provider_phone if has_provider_phone else None,
+            "site_access": SiteAccess.model_validate(row) if has_site_access else None,
+            "base_price": booking.base_price,
+            "per_kw_price": booking.per_kw_price,
+            "billed_kw": booking.billed_kw,
+            "inclusions": select_translation(language, booking.inclusions, booking.inclusions_hi),
+            "scope": select_translation(language, booking.scope, booking.scope_hi),
+            "scope_accepted": booking.scope_accepted,
+            "checklist_items": checklist_items,
+            "change_deadline": get_change_deadline(booking.date, context.today),
+            "cancel_reason": booking.cancel_reason,
+            "created_at": booking.created_at,
+            "events": await list_events(context, booking_id),
+            "report": row.Report and build_report_response(row.Report, checklist_items),
+            "rating": row.Rating,
+        }
+    )

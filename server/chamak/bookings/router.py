@@ -1,0 +1,75 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from chamak.bookings import actions, creation, listing
+from chamak.bookings.calendar import get_change_deadline, list_bookable_dates
+from chamak.bookings.detail import get_booking_detail
+from chamak.bookings.schemas import (
+    BookableDate,
+    BookingCreate,
+    BookingDetail,
+    BookingListItem,
+    BookingQuery,
+    BookingSchedule,
+    ReasonRequest,
+)
+from chamak.bookings.transitions import lock_booking
+from chamak.context import AsCustomer, AsCustomerOrAdmin, AsProvider, AsUser
+from chamak.core.pagination import Page
+
+router = APIRouter(tags=["bookings"])
+
+
+@router.get("/bookings")
+async def list_bookings(
+    context: AsUser, query: Annotated[BookingQuery, Query()]
+) -> Page[BookingListItem]:
+    return await listing.list_bookings(context, query)
+
+
+@router.post("/bookings", status_code=201)
+async def create_booking(context: AsCustomer, body: BookingCreate) -> BookingDetail:
+    return await get_booking_detail(context, await creation.create_booking(context, body))
+
+
+@router.get("/booking-dates")
+async def list_booking_dates(context: AsCustomerOrAdmin) -> Page[BookableDate]:
+    items = [
+        BookableDate(date=date, change_deadline=get_change_deadline(date, context.today))
+        for date in list_bookable_dates(context.today)
+    ]
+    return Page(items=items, next_cursor=None)
+
+
+@router.get("/bookings/{booking_id}")
+async def get_booking(context: AsUser, booking_id: UUID) -> BookingDetail:
+    return await get_booking_detail(context, booking_id)
+
+
+@router.post("/bookings/{booking_id}/cancel")
+async def cancel_booking(
+    context: AsCustomerOrAdmin, booking_id: UUID, body: ReasonRequest
+) -> BookingDetail:
+    await actions.cancel_booking(context, await lock_booking(context, booking_id), body.reason)
+    return await get_booking_detail(context, booking_id)
+
+
+@router.post("/bookings/{booking_id}/reschedule")
+async def reschedule_booking(
+    context: AsCustomerOrAdmin, booking_id: UUID, body: BookingSchedule
+) -> BookingDetail:
+    await actions.reschedule_booking(context, await lock_booking(context, booking_id), body)
+    return await get_booking_detail(context, booking_id)
+
+
+@router.post("/bookings/{booking_id}/start")
+async def start_booking(context: AsProvider, booking_id: UUID) -> BookingDetail:
+    await actions.start_booking(context, await lock_booking(context, booking_id))
+    return await get_booking_detail(context, booking_id)
+
+
+@router.post("/bookings/{booking_id}/decline", status_code=204)
+async def decline_booking(context: AsProvider, booking_id: UUID, body: ReasonRequest) -> None:
+    await actions.decline_booking(context, await lock_booking(context, booking_id), body.reason)

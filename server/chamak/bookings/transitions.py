@@ -1,0 +1,83 @@
+"""The transition table. Every change of a booking's status goes through `apply_transition`."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import select
+
+from chamak.bookings.models import Booking, BookingEvent, BookingEventType, BookingStatus
+from chamak.bookings.queries import build_visibility_condition, raise_booking_not_found
+from chamak.context import UserContext
+from chamak.core.errors import ConflictError
+
+REQUESTED = BookingStatus.REQUESTED
+ASSIGNED = BookingStatus.ASSIGNED
+IN_PROGRESS = BookingStatus.IN_PROGRESS
+COMPLETED = BookingStatus.COMPLETED
+CANCELLED = BookingStatus.CANCELLED
+
+
+@dataclass(frozen=True)
+class Transition:
+    sources: tuple[BookingStatus, ...]
+    # None leaves the status unchanged.
+    target: BookingStatus | None
+
+
+TRANSITIONS = {
+    BookingEventType.ASSIGNED: Transition((REQUESTED, ASSIGNED), ASSIGNED),
+    BookingEventType.DECLINED: Transition((ASSIGNED,), REQUESTED),
+    BookingEventType.UNASSIGNED: Transition((ASSIGNED,), REQUESTED),
+    BookingEventType.STARTED: Transition((ASSIGNED,), IN_PROGRESS),
+    BookingEventType.INCIDENT: Transition((ASSIGNED, IN_PROGRESS), None),
+    BookingEventType.START_REVERTED: Transition((IN_PROGRESS,), ASSIGNED),
+    BookingEventType.COMPLETED: Transition((IN_PROGRESS,), COMPLETED),
+    BookingEventType.RESCHEDULED: Transition((REQUESTED, ASSIGNED), None),
+    BookingEventType.CANCELLED: Transition((REQUESTED, ASSIGNED), CANCELLED),
+    BookingEventType.RATED: Transition((COMPLETED,), None),
+    BookingEventType.ESCALATION_RESOLVED: Transition(tuple(BookingStatus), None),
+}
+
+
+async def lock_booking(context: UserContext, booking_id: UUID) -> Booking:
+    """Return a booking that the caller may read, locked until commit."""
+    booking = await context.db.scalar(
+        select(Booking)
+        .where(Booking.id == booking_id, build_visibility_condition(context))
+        .with_for_update(key_share=True)
+    )
+    if booking is None:
+        await raise_booking_not_found(context, booking_id)
+    return booking
+
+
+def check_transition(booking: Booking, event_type: BookingEventType) -> None:
+    if booking.status not in TRANSITIONS[event_type].sources:
+        raise ConflictError(f"booking_is_{booking.status}")
+
+
+async def record_event(
+    context: UserContext, booking: Booking, event_type: BookingEventType, reason: str | None = None
+) -> None:
+    context.db.add(
+        BookingEvent(
+            booking_id=booking.id,
+            type=event_type,
+            actor_id=context.user_id,
+            actor_role=context.role,
+            provider_id=booking.provider_id,
+            reason=reason,
+            created_at=context.now,
+        )
+    )
+
+
+async def apply_transition(
+    context: UserContext, booking: Booking, event_type: BookingEventType, reason: str | None = None
+) -> None:
+    """Check the table, change the status of the locked `booking` and record the event."""
+    check_transition(booking, event_type)
+    booking.status = TRANSITIONS[event_type].target or booking.status
+    await record_event(context, booking, event_type, reason)
+    if booking.status is REQUESTED:
+        booking.provider_id = None

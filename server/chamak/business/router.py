@@ -1,0 +1,30 @@
+from fastapi import APIRouter
+
+from chamak.business import service
+from chamak.business.schemas import BusinessDetails, PublicSettings, SlotHoursSettings
+from chamak.context import AsAdmin, AsAnyone
+
+router = APIRouter(tags=["business"])
+
+
+@router.get("/settings")
+async def get_public_settings(context: AsAnyone) -> PublicSettings:
+    return await service.get_public_settings(context)
+
+
+@router.get("/admin/business")
+async def get_business(context: AsAdmin) -> BusinessDetails | None:
+    business = await service.find_business(context)
+    return BusinessDetails.model_validate(business) if business else None
+
+
+@router.put("/admin/business")
+async def save_business(context: AsAdmin, body: BusinessDetails) -> BusinessDetails:
+    await service.save_business(context, body)
+    return body
+
+
+@router.put("/admin/slot-hours")
+async def save_slot_hours(context: AsAdmin, body: SlotHoursSettings) -> SlotHoursSettings:
+    await service.save_slot_hours(context, body)
+    return body

@@ -1,0 +1,100 @@
+"""What a service function needs, and the FastAPI dependencies that supply it.
+
+A context owns one transaction. It commits once, before the response is sent.
+"""
+
+from collections.abc import AsyncIterator, Callable
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+from datetime import date, datetime
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Request
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from chamak.accounts.models import Role, User
+from chamak.accounts.tokens import decode_session_token
+from chamak.core.clock import to_business_date
+from chamak.core.error_handlers import get_request_language
+from chamak.core.errors import ForbiddenError, UnauthorizedError
+from chamak.core.messages import Language
+from chamak.runtime import Runtime
+
+SELECT_ACTIVE_ROLE = select(User.role).where(
+    User.id == bindparam("user_id"), User.deletion_requested_at.is_(None)
+)
+
+bearer_scheme = HTTPBearer(auto_error=False)
+
+
+@dataclass(frozen=True)
+class Context:
+    runtime: Runtime
+    db: AsyncSession
+    now: datetime
+    language: Language
+
+    @property
+    def today(self) -> date:
+        return to_business_date(self.now)
+
+
+@dataclass(frozen=True)
+class UserContext(Context):
+    user_id: UUID
+    role: Role
+
+
+@asynccontextmanager
+async def open_context(
+    runtime: Runtime, language: Language = Language.EN
+) -> AsyncIterator[Context]:
+    """Open a transaction that commits on exit, or rolls back on an exception."""
+    async with runtime.session_factory() as db:
+        yield Context(runtime, db, runtime.adapters.clock.get_now(), language)
+        await db.commit()
+
+
+async def authenticate_user(context: Context, token: str) -> UserContext:
+    """Take the role and the deletion state from the database, never from `token`."""
+    user_id = decode_session_token(token, context.runtime.settings.session_secret)
+    role = await context.db.scalar(SELECT_ACTIVE_ROLE, {"user_id": user_id})
+    if role is None:
+        raise UnauthorizedError("session_invalid")
+    return UserContext(context.runtime, context.db, context.now, context.language, user_id, role)
+
+
+async def provide_public_context(request: Request) -> AsyncIterator[Context]:
+    async with open_context(request.app.state.runtime, get_request_language(request)) as context:
+        yield context
+
+
+def require_role(*roles: Role) -> Callable[..., AsyncIterator[UserContext]]:
+    async def provide_user_context(
+        request: Request,
+        credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+    ) -> AsyncIterator[UserContext]:
+        if credentials is None:
+            raise UnauthorizedError("session_invalid")
+        language = get_request_language(request)
+        async with open_context(request.app.state.runtime, language) as context:
+            user_context = await authenticate_user(context, credentials.credentials)
+            if user_context.role not in roles:
+                raise ForbiddenError("role_forbidden")
+            yield user_context
+
+    return provide_user_context
+
+
+# scope="function" ends the dependency before the response, so a failed commit is never a 200.
+AsAnyone = Annotated[Context, Depends(provide_public_context, scope="function")]
+AsUser = Annotated[UserContext, Depends(require_role(*Role), scope="function")]
+AsCustomer = Annotated[UserContext, Depends(require_role(Role.CUSTOMER), scope="function")]
+AsProvider = Annotated[UserContext, Depends(require_role(Role.PROVIDER), scope="function")]
+AsAdmin = Annotated[UserContext, Depends(require_role(Role.ADMIN), scope="function")]
+AsCustomerOrAdmin = Annotated[
+    UserContext, Depends(require_role(Role.CUSTOMER, Role.ADMIN), scope="function")
+]

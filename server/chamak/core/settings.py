@@ -1,0 +1,45 @@
+"""Operator settings, read from environment variables."""
+
+from typing import Annotated
+
+from pydantic import Field, SecretStr, field_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+MIN_SECRET_LENGTH = 32
+MIN_SECRET_DISTINCT_CHARACTERS = 10
+GOOGLE_CLIENT_ID_SUFFIX = ".apps.googleusercontent.com"
+
+
+class DatabaseSettings(BaseSettings):
+    """The subset that the `migrate` and admin commands need."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str
+    database_pool_size: int = Field(default=10, ge=1)
+
+
+class Settings(DatabaseSettings):
+    session_secret: SecretStr
+    google_client_ids: Annotated[list[str], NoDecode]
+    storage_url: str
+    run_jobs: bool = True
+
+    @field_validator("session_secret")
+    @classmethod
+    def check_session_secret(cls, secret: SecretStr) -> SecretStr:
+        value = secret.get_secret_value()
+        if len(value) < MIN_SECRET_LENGTH or len(set(value)) < MIN_SECRET_DISTINCT_CHARACTERS:
+            raise ValueError(
+                f"must be at least {MIN_SECRET_LENGTH} random characters; "
+                "generate it with `openssl rand -hex 32`"
+            )
+        return secret
+
+    @field_validator("google_client_ids", mode="before")
+    @classmethod
+    def parse_google_client_ids(cls, value: str | list[str]) -> list[str]:
+        client_ids = value.replace(",", " ").split() if isinstance(value, str) else value
+        if not client_ids or not all(item.endswith(GOOGLE_CLIENT_ID_SUFFIX) for item in client_ids):
+            raise ValueError(f"must list OAuth client ids that end in {GOOGLE_CLIENT_ID_SUFFIX}")
+        return client_ids

@@ -1,0 +1,53 @@
+"""Assembles the FastAPI application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.routing import APIRoute
+from pydantic.alias_generators import to_camel
+
+from chamak.adapters import Adapters
+from chamak.core.error_handlers import ERROR_RESPONSES, register_error_handlers
+from chamak.core.settings import Settings
+from chamak.routers import ROUTERS
+from chamak.runtime import Runtime
+from chamak.scheduler import run_scheduler
+
+# A route that accepts a file sets its own limit.
+MAX_REQUEST_BYTES = 256 * 1024
+
+
+def get_operation_id(route: APIRoute) -> str:
+    return to_camel(route.name)
+
+
+@asynccontextmanager
+async def manage_runtime(app: FastAPI) -> AsyncIterator[None]:
+    runtime: Runtime = app.state.runtime
+    await runtime.storage.create_root()
+    async with run_scheduler(runtime):
+        yield
+    await runtime.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Return the application without a runtime, which suffices for the OpenAPI document."""
+    app = FastAPI(
+        title="Chamak",
+        lifespan=manage_runtime,
+        responses=ERROR_RESPONSES,
+        generate_unique_id_function=get_operation_id,
+        docs=None,
+        max_body_size=MAX_REQUEST_BYTES,
+    )
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    app = create_api()
+    app.state.runtime = Runtime(settings, adapters)
+    return app

@@ -1,0 +1,593 @@
+"""Create schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "business",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("legal_name", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "Andaman and Nicobar Islands",
+                "Andhra Pradesh",
+                "Arunachal Pradesh",
+                "Assam",
+                "Bihar",
+                "Chandigarh",
+                "Chhattisgarh",
+                "Dadra and Nagar Haveli and Daman and Diu",
+                "Delhi",
+                "Goa",
+                "Gujarat",
+                "Haryana",
+                "Himachal Pradesh",
+                "Jammu and Kashmir",
+                "Jharkhand",
+                "Karnataka",
+                "Kerala",
+                "Ladakh",
+                "Lakshadweep",
+                "Madhya Pradesh",
+                "Maharashtra",
+                "Manipur",
+                "Meghalaya",
+                "Mizoram",
+                "Nagaland",
+                "Odisha",
+                "Puducherry",
+                "Punjab",
+                "Rajasthan",
+                "Sikkim",
+                "Tamil Nadu",
+                "Telangana",
+                "Tripura",
+                "Uttar Pradesh",
+                "Uttarakhand",
+                "West Bengal",
+                name="state",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("gstin", sa.Text(), nullable=False),
+        sa.Column("signatory", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("accounts_email", sa.Text(), nullable=False),
+        sa.Column("upi_id", sa.Text(), nullable=True),
+        sa.CheckConstraint("id = 1", name=op.f("ck_business_single_row")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_business")),
+    )
+    op.create_table(
+        "services",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("name_hi", sa.Text(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "cleaning",
+                "inspection",
+                "preventive",
+                name="servicekind",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("request_digest", sa.LargeBinary(), nullable=True),
+        sa.Column("base_price", sa.Integer(), nullable=False),
+        sa.Column("per_kw_price", sa.Integer(), nullable=False),
+        sa.Column("sac", sa.Text(), nullable=False),
+        sa.Column("inclusions", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("inclusions_hi", postgresql.ARRAY(sa.Text()), nullable=True),
+        sa.Column("scope", sa.Text(), nullable=False),
+        sa.Column("scope_hi", sa.Text(), nullable=True),
+        sa.Column("checklist", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("checklist_hi", postgresql.ARRAY(sa.Text()), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_services")),
+    )
+    op.create_table(
+        "slot_hours",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("morning_start", sa.Time(), nullable=False),
+        sa.Column("morning_end", sa.Time(), nullable=False),
+        sa.Column("afternoon_start", sa.Time(), nullable=False),
+        sa.Column("afternoon_end", sa.Time(), nullable=False),
+        sa.CheckConstraint("id = 1", name=op.f("ck_slot_hours_single_row")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_slot_hours")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("google_sub", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("customer", "provider", "admin", name="role", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("org_name", sa.Text(), nullable=True),
+        sa.Column(
+            "language",
+            sa.Enum("en", "hi", name="language", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column("reminders_enabled", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("google_sub", name=op.f("uq_users_google_sub")),
+    )
+    op.create_index(
+        "ix_users_admins", "users", ["id"], unique=False, postgresql_where=sa.text("role = 'admin'")
+    )
+    op.create_index(op.f("ix_users_email"), "users", ["email"], unique=False)
+    op.create_table(
+        "sites",
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "residential",
+                "commercial",
+                "institutional",
+                "industrial",
+                name="sitetype",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("capacity_kw", sa.Numeric(precision=8, scale=3), nullable=False),
+        sa.Column("panel_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "roof_type",
+            sa.Enum(
+                "rcc",
+                "metal",
+                "tile",
+                "ground",
+                "other",
+                "unknown",
+                name="rooftype",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("pincode", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "Andaman and Nicobar Islands",
+                "Andhra Pradesh",
+                "Arunachal Pradesh",
+                "Assam",
+                "Bihar",
+                "Chandigarh",
+                "Chhattisgarh",
+                "Dadra and Nagar Haveli and Daman and Diu",
+                "Delhi",
+                "Goa",
+                "Gujarat",
+                "Haryana",
+                "Himachal Pradesh",
+                "Jammu and Kashmir",
+                "Jharkhand",
+                "Karnataka",
+                "Kerala",
+                "Ladakh",
+                "Lakshadweep",
+                "Madhya Pradesh",
+                "Maharashtra",
+                "Manipur",
+                "Meghalaya",
+                "Mizoram",
+                "Nagaland",
+                "Odisha",
+                "Puducherry",
+                "Punjab",
+                "Rajasthan",
+                "Sikkim",
+                "Tamil Nadu",
+                "Telangana",
+                "Tripura",
+                "Uttar Pradesh",
+                "Uttarakhand",
+                "West Bengal",
+                name="state",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("contact_name", sa.Text(), nullable=True),
+        sa.Column("contact_phone", sa.Text(), nullable=True),
+        sa.Column("access_notes", sa.Text(), nullable=True),
+        sa.Column("billing_name", sa.Text(), nullable=True),
+        sa.Column("gstin", sa.Text(), nullable=True),
+        sa.Column("cleaning_interval_days", sa.Integer(), nullable=False),
+        sa.Column("last_serviced_at", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("request_digest", sa.LargeBinary(), nullable=True),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_sites_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sites")),
+    )
+    op.create_index(
+        op.f("ix_sites_owner_id_name_id"), "sites", ["owner_id", "name", "id"], unique=False
+    )
+    op.create_table(
+        "uploads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("reader_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "report_photo",
+                "id_document",
+                "ticket_photo",
+                "content_media",
+                name="uploadpurpose",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("byte_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("unattached_since", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_uploads_owner_id")),
+        sa.ForeignKeyConstraint(["reader_id"], ["users.id"], name=op.f("fk_uploads_reader_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_uploads")),
+    )
+    op.create_index(op.f("ix_uploads_owner_id"), "uploads", ["owner_id"], unique=False)
+    op.create_index(op.f("ix_uploads_reader_id"), "uploads", ["reader_id"], unique=False)
+    op.create_index(
+        "ix_uploads_unattached",
+        "uploads",
+        ["unattached_since"],
+        unique=False,
+        postgresql_where=sa.text("unattached_since IS NOT NULL"),
+    )
+    op.create_table(
+        "bookings",
+        sa.Column("number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("service_id", sa.Uuid(), nullable=False),
+        sa.Column("provider_id", sa.Uuid(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "slot",
+            sa.Enum("morning", "afternoon", name="slot", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested",
+                "assigned",
+                "in_progress",
+                "completed",
+                "cancelled",
+                name="bookingstatus",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("scope_accepted", sa.Boolean(), nullable=False),
+        sa.Column("cancel_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("service_name", sa.Text(), nullable=False),
+        sa.Column("service_name_hi", sa.Text(), nullable=True),
+        sa.Column(
+            "service_kind",
+            sa.Enum(
+                "cleaning",
+                "inspection",
+                "preventive",
+                name="servicekind",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("capacity_kw", sa.Numeric(precision=8, scale=3), nullable=False),
+        sa.Column("billed_kw", sa.Integer(), nullable=False),
+        sa.Column("subtotal", sa.BigInteger(), nullable=False),
+        sa.Column("gst", sa.BigInteger(), nullable=False),
+        sa.Column("total", sa.BigInteger(), nullable=False),
+        sa.Column("site_name", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("pincode", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "Andaman and Nicobar Islands",
+                "Andhra Pradesh",
+                "Arunachal Pradesh",
+                "Assam",
+                "Bihar",
+                "Chandigarh",
+                "Chhattisgarh",
+                "Dadra and Nagar Haveli and Daman and Diu",
+                "Delhi",
+                "Goa",
+                "Gujarat",
+                "Haryana",
+                "Himachal Pradesh",
+                "Jammu and Kashmir",
+                "Jharkhand",
+                "Karnataka",
+                "Kerala",
+                "Ladakh",
+                "Lakshadweep",
+                "Madhya Pradesh",
+                "Maharashtra",
+                "Manipur",
+                "Meghalaya",
+                "Mizoram",
+                "Nagaland",
+                "Odisha",
+                "Puducherry",
+                "Punjab",
+                "Rajasthan",
+                "Sikkim",
+                "Tamil Nadu",
+                "Telangana",
+                "Tripura",
+                "Uttar Pradesh",
+                "Uttarakhand",
+                "West Bengal",
+                name="state",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("billing_name", sa.Text(), nullable=True),
+        sa.Column("gstin", sa.Text(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("request_digest", sa.LargeBinary(), nullable=True),
+        sa.Column("base_price", sa.Integer(), nullable=False),
+        sa.Column("per_kw_price", sa.Integer(), nullable=False),
+        sa.Column("sac", sa.Text(), nullable=False),
+        sa.Column("inclusions", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("inclusions_hi", postgresql.ARRAY(sa.Text()), nullable=True),
+        sa.Column("scope", sa.Text(), nullable=False),
+        sa.Column("scope_hi", sa.Text(), nullable=True),
+        sa.Column("checklist", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("checklist_hi", postgresql.ARRAY(sa.Text()), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["users.id"], name=op.f("fk_bookings_customer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["provider_id"], ["users.id"], name=op.f("fk_bookings_provider_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["service_id"], ["services.id"], name=op.f("fk_bookings_service_id")
+        ),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_bookings_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
+        sa.UniqueConstraint("number", name=op.f("uq_bookings_number")),
+    )
+    op.create_index(
+        "ix_bookings_customer_active",
+        "bookings",
+        ["customer_id", "date", "number"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('requested', 'assigned', 'in_progress')"),
+    )
+    op.create_index(
+        op.f("ix_bookings_customer_id_date_number"),
+        "bookings",
+        ["customer_id", "date", "number"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_bookings_date_number"), "bookings", ["date", "number"], unique=False)
+    op.create_index(
+        "ix_bookings_provider_active",
+        "bookings",
+        ["provider_id", "date", "number"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('requested', 'assigned', 'in_progress')"),
+    )
+    op.create_index(
+        op.f("ix_bookings_provider_id_date_number"),
+        "bookings",
+        ["provider_id", "date", "number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_bookings_site_id_date_number"),
+        "bookings",
+        ["site_id", "date", "number"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_bookings_site_slot",
+        "bookings",
+        ["site_id", "date", "slot"],
+        unique=True,
+        postgresql_where=sa.text("status <> 'cancelled'"),
+    )
+    op.create_table(
+        "provider_profiles",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("business_name", sa.Text(), nullable=False),
+        sa.Column("pincodes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("experience_years", sa.Integer(), nullable=False),
+        sa.Column("id_document_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "verified",
+                "rejected",
+                name="providerstatus",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("review_note", sa.Text(), nullable=True),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("pending_business_name", sa.Text(), nullable=True),
+        sa.Column("pending_id_document_id", sa.Uuid(), nullable=True),
+        sa.Column("completed_job_count", sa.Integer(), nullable=False),
+        sa.Column("rating_count", sa.Integer(), nullable=False),
+        sa.Column("rating_sum", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["id_document_id"], ["uploads.id"], name=op.f("fk_provider_profiles_id_document_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["pending_id_document_id"],
+            ["uploads.id"],
+            name=op.f("fk_provider_profiles_pending_id_document_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_provider_profiles_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_provider_profiles")),
+    )
+    op.create_index(
+        op.f("ix_provider_profiles_pincodes"),
+        "provider_profiles",
+        ["pincodes"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_table(
+        "reminders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "service_kind",
+            sa.Enum(
+                "cleaning",
+                "inspection",
+                "preventive",
+                name="servicekind",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("serviced_on", sa.Date(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_reminders_owner_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_reminders_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reminders")),
+        sa.UniqueConstraint(
+            "site_id", "service_kind", name=op.f("uq_reminders_site_id_service_kind")
+        ),
+    )
+    op.create_index(op.f("ix_reminders_due_date"), "reminders", ["due_date"], unique=False)
+    op.create_index(
+        op.f("ix_reminders_owner_id_due_date_id"),
+        "reminders",
+        ["owner_id", "due_date", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "booking_events",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "requested",
+                "assigned",
+                "declined",
+                "unassigned",
+                "started",
+                "incident",
+                "start_reverted",
+                "completed",
+                "rescheduled",
+                "cancelled",
+                "rated",
+                "escalation_resolved",
+                name="bookingeventtype",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "actor_role",
+            sa.Enum("customer", "provider", "admin", name="role", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column("provider_id", sa.Uuid(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_booking_events_actor_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_booking_events_booking_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["provider_id"], ["users.id"], name=op.f("fk_booking_events_provider_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_booking_events")),
+    )
+    op.create_index(
+        op.f("ix_booking_events_actor_id"), "booking_events", ["actor_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_booking_events_booking_id"), "booking_events", ["booking_id"], unique=False
+    )
+    op.create_table(
+        "ratings",
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("stars", sa.Integer(), nullable=False),
+        sa.Column("comment", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("stars BETWEEN 1 AND 5", name=op.f("ck_ratings_stars_range")),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_ratings_booking_id")
+        ),
+        sa.PrimaryKeyConstraint("booking_id", name=op.f("pk_ratings")),
+    )
+    op.create_table(
+        "reports",
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("checklist_results", postgresql.ARRAY(sa.Boolean()), nullable=False),
+        sa.Column("before_photos", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("after_photos", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("issues", sa.Text(), nullable=True),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_reports_booking_id")
+        ),
+        sa.PrimaryKeyConstraint("booking_id", name=op.f("pk_reports")),
+    )

@@ -1,0 +1,27 @@
+"""Every router of the API."""
+
+from chamak.accounts.router import router as accounts_router
+from chamak.bookings.router import router as bookings_router
+from chamak.business.router import router as business_router
+from chamak.catalogue.router import router as catalogue_router
+from chamak.dispatch.router import router as dispatch_router
+from chamak.health import router as health_router
+from chamak.providers.router import router as providers_router
+from chamak.reminders.router import router as reminders_router
+from chamak.reports.router import router as reports_router
+from chamak.sites.router import router as sites_router
+from chamak.uploads.router import router as uploads_router
+
+ROUTERS = [
+    accounts_router,
+    bookings_router,
+    business_router,
+    catalogue_router,
+    dispatch_router,
+    health_router,
+    providers_router,
+    reminders_router,
+    reports_router,
+    sites_router,
+    uploads_router,
+]

@@ -1,0 +1,35 @@
+"""Triggers the background jobs.
+
+Every server process runs every job, so a job claims its rows with FOR UPDATE SKIP LOCKED.
+"""
+
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
+from datetime import UTC, datetime, timedelta
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from chamak.runtime import Runtime
+from chamak.uploads.jobs import delete_unattached_uploads
+
+JOB_INTERVALS: dict[Callable[[Runtime], Awaitable[None]], timedelta] = {
+    delete_unattached_uploads: timedelta(hours=6),
+}
+
+
+@asynccontextmanager
+async def run_scheduler(runtime: Runtime) -> AsyncIterator[None]:
+    scheduler = AsyncIOScheduler(timezone=UTC)
+    if runtime.settings.run_jobs:
+        for job, interval in JOB_INTERVALS.items():
+            scheduler.add_job(
+                job,
+                "interval",
+                seconds=interval.total_seconds(),
+                args=[runtime],
+                next_run_time=datetime.now(UTC),
+                misfire_grace_time=None,
+            )
+    scheduler.start()
+    yield
+    scheduler.shutdown()

@@ -1,0 +1,56 @@
+from datetime import date, datetime
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, Numeric
+from sqlalchemy.orm import Mapped, mapped_column
+
+from chamak.core.database import Base
+from chamak.core.idempotency import ClientCreated
+from chamak.core.states import State
+
+CAPACITY_TYPE = Numeric(8, 3)
+
+
+class SiteType(StrEnum):
+    RESIDENTIAL = "residential"
+    COMMERCIAL = "commercial"
+    INSTITUTIONAL = "institutional"
+    INDUSTRIAL = "industrial"
+
+
+class RoofType(StrEnum):
+    RCC = "rcc"
+    METAL = "metal"
+    TILE = "tile"
+    GROUND = "ground"
+    OTHER = "other"
+    UNKNOWN = "unknown"
+
+
+class Site(ClientCreated, Base):
+    __tablename__ = "sites"
+    __table_args__ = (Index(None, "owner_id", "name", "id"),)
+
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    name: Mapped[str]
+    type: Mapped[SiteType]
+    capacity_kw: Mapped[Decimal] = mapped_column(CAPACITY_TYPE)
+    panel_count: Mapped[int]
+    roof_type: Mapped[RoofType]
+    address: Mapped[str]
+    pincode: Mapped[str]
+    state: Mapped[State]
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    contact_name: Mapped[str | None]
+    contact_phone: Mapped[str | None]
+    access_notes: Mapped[str | None]
+    billing_name: Mapped[str | None]
+    gstin: Mapped[str | None]
+    cleaning_interval_days: Mapped[int]
+    last_serviced_at: Mapped[date | None]
+    created_at: Mapped[datetime]
+    # A deleted site keeps its row, because past bookings reference it.
+    deleted_at: Mapped[datetime | None]

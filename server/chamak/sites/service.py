@@ -1,0 +1,110 @@
+from uuid import UUID, uuid4
+
+from sqlalchemy import Select, select, update
+
+from chamak.bookings.models import IS_ACTIVE, Booking
+from chamak.bookings.references import encode_reference
+from chamak.bookings.snapshots import copy_site_fields
+from chamak.context import UserContext
+from chamak.core.errors import ConflictError, InvalidInputError, NotFoundError
+from chamak.core.idempotency import compute_request_digest, find_retried_id
+from chamak.core.pagination import Page, PageQuery, fetch_page
+from chamak.core.states import State, find_pincode_state
+from chamak.providers.models import ProviderProfile
+from chamak.reminders.service import delete_site_reminders, move_site_reminders
+from chamak.sites.models import Site
+from chamak.sites.schemas import OptionalSiteFields, SiteCreate, SiteResponse, SiteUpdate
+
+MAX_NAMED_BOOKINGS = 5
+
+
+def select_own_sites(context: UserContext) -> Select[Site]:
+    return select(Site).where(Site.owner_id == context.user_id, Site.deleted_at.is_(None))
+
+
+async def get_site(context: UserContext, site_id: UUID, *, lock: bool = False) -> Site:
+    statement = select_own_sites(context).where(Site.id == site_id)
+    site = await context.db.scalar(statement.with_for_update(key_share=True) if lock else statement)
+    if site is None:
+        raise NotFoundError("site_not_found")
+    return site
+
+
+async def list_sites(context: UserContext, query: PageQuery) -> Page[SiteResponse]:
+    rows, next_cursor = await fetch_page(
+        context.db, select_own_sites(context), query, [Site.name, Site.id]
+    )
+    items = [SiteResponse.model_validate(row.Site) for row in rows]
+    return Page(items=items, next_cursor=next_cursor)
+
+
+def resolve_state(state: State | None, pincode: str) -> State:
+    resolved_state = state or find_pincode_state(pincode)
+    if resolved_state is None:
+        raise InvalidInputError("state_required", field="state")
+    return resolved_state
+
+
+def check_gps_point(site: Site) -> None:
+    if (site.lat is None) != (site.lng is None):
+        raise InvalidInputError("gps_point_incomplete", field="lat")
+
+
+async def create_site(context: UserContext, body: SiteCreate) -> Site:
+    if retried_id := await find_retried_id(context.db, Site, context.user_id, body):
+        return await get_site(context, retried_id)
+    site = Site(
+        **{name: value for name, value in body if name not in ("id", "state")},
+        id=body.id or uuid4(),
+        request_digest=compute_request_digest(context.user_id, body),
+        owner_id=context.user_id,
+        state=resolve_state(body.state, body.pincode),
+        created_at=context.now,
+    )
+    check_gps_point(site)
+    context.db.add(site)
+    return site
+
+
+async def check_providers_cover_pincode(context: UserContext, site: Site, pincode: str) -> None:
+    uncovered_number = await context.db.scalar(
+        select(Booking.number)
+        .join(ProviderProfile, ProviderProfile.user_id == Booking.provider_id)
+        .where(Booking.site_id == site.id, IS_ACTIVE, ~ProviderProfile.pincodes.contains([pincode]))
+        .limit(1)
+    )
+    if uncovered_number is not None:
+        reference = encode_reference(uncovered_number)
+        raise ConflictError("pincode_not_covered", field="pincode", reference=reference)
+
+
+async def update_site(context: UserContext, site_id: UUID, body: SiteUpdate) -> Site:
+    site = await get_site(context, site_id, lock=True)
+    if body.pincode and body.pincode != site.pincode:
+        await check_providers_cover_pincode(context, site, body.pincode)
+        site.state = resolve_state(body.state, body.pincode)
+    for name in body.model_fields_set:
+        value = getattr(body, name)
+        if value is not None or name in OptionalSiteFields.model_fields:
+            setattr(site, name, value)
+    check_gps_point(site)
+    await context.db.execute(
+        update(Booking).where(Booking.site_id == site.id, IS_ACTIVE).values(copy_site_fields(site))
+    )
+    if body.cleaning_interval_days:
+        await move_site_reminders(context, site)
+    return site
+
+
+async def delete_site(context: UserContext, site_id: UUID) -> None:
+    site = await get_site(context, site_id, lock=True)
+    active_numbers = await context.db.scalars(
+        select(Booking.number)
+        .where(Booking.site_id == site.id, IS_ACTIVE)
+        .order_by(Booking.date)
+        .limit(MAX_NAMED_BOOKINGS)
+    )
+    if references := [encode_reference(number) for number in active_numbers]:
+        raise ConflictError("site_has_active_bookings", references=", ".join(references))
+    site.deleted_at = context.now
+    await delete_site_reminders(context, site)

@@ -1,0 +1,30 @@
+"""Routes that steer the stand-ins."""
+
+from fastapi import APIRouter, Request
+from pydantic import AwareDatetime
+
+from chamak.core.schemas import ApiModel
+from chamak.scheduler import JOB_INTERVALS
+from dev.fakes import FakeAdapters
+
+router = APIRouter(prefix="/dev", include_in_schema=False)
+
+
+class ClockRequest(ApiModel):
+    now: AwareDatetime | None
+
+
+def get_fake_adapters(request: Request) -> FakeAdapters:
+    adapters: FakeAdapters = request.app.state.runtime.adapters
+    return adapters
+
+
+@router.put("/clock", status_code=204)
+async def set_clock(request: Request, body: ClockRequest) -> None:
+    get_fake_adapters(request).clock.fixed_now = body.now
+
+
+@router.post("/jobs/run", status_code=204)
+async def run_jobs(request: Request) -> None:
+    for job in JOB_INTERVALS:
+        await job(request.app.state.runtime)

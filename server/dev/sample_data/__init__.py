@@ -1,0 +1,16 @@
+"""Loads sample data through the real API, dated relative to today."""
+
+from fastapi.testclient import TestClient
+
+from chamak.core.settings import Settings
+from dev.app import create_dev_app
+from dev.fakes import FakeAdapters
+from dev.sample_data.accounts import create_sample_accounts
+from dev.sample_data.bookings import create_sample_bookings
+
+
+def load_sample_data(settings: Settings) -> None:
+    adapters = FakeAdapters()
+    with TestClient(create_dev_app(settings, adapters)) as client:
+        sample = create_sample_accounts(client, adapters.clock)
+        create_sample_bookings(sample)
