@@ -1,7 +1,12 @@
 from fastapi import APIRouter
 
 from chamak.business import service
-from chamak.business.schemas import BusinessDetails, PublicSettings, SlotHoursSettings
+from chamak.business.schemas import (
+    BusinessDetails,
+    BusinessLookup,
+    PublicSettings,
+    SlotHoursSettings,
+)
 from chamak.context import AsAdmin, AsAnyone
 
 router = APIRouter(tags=["business"])
@@ -13,9 +18,8 @@ async def get_public_settings(context: AsAnyone) -> PublicSettings:
 
 
 @router.get("/admin/business")
-async def get_business(context: AsAdmin) -> BusinessDetails | None:
-    business = await service.find_business(context)
-    return BusinessDetails.model_validate(business) if business else None
+async def get_business(context: AsAdmin) -> BusinessLookup:
+    return BusinessLookup.model_validate({"business": await service.find_business(context)})
 
 
 @router.put("/admin/business")

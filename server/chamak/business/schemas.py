@@ -25,6 +25,12 @@ class BusinessDetails(ApiModel):
     upi_id: Annotated[UpiId | None, BlankAsNone] = None
 
 
+class BusinessLookup(ApiModel):
+    """`business` is null until an admin saves the details."""
+
+    business: BusinessDetails | None
+
+
 class SlotHoursSettings(ApiModel):
     morning_start: time
     morning_end: time

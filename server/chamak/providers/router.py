@@ -5,16 +5,20 @@ from fastapi import APIRouter
 from chamak.context import AsAdmin, AsProvider
 from chamak.providers import applications, review
 from chamak.providers.models import ProviderProfile
-from chamak.providers.schemas import ProviderApplication, ProviderProfileResponse, ReviewRequest
+from chamak.providers.schemas import (
+    ProviderApplication,
+    ProviderProfileLookup,
+    ProviderProfileResponse,
+    ReviewRequest,
+)
 
 router = APIRouter(tags=["providers"])
 
 
 @router.get("/me/provider-profile")
-async def get_provider_profile(context: AsProvider) -> ProviderProfileResponse | None:
-    """The result is null until the provider applies."""
+async def get_provider_profile(context: AsProvider) -> ProviderProfileLookup:
     profile = await context.db.get(ProviderProfile, context.user_id)
-    return ProviderProfileResponse.model_validate(profile) if profile else None
+    return ProviderProfileLookup.model_validate({"profile": profile})
 
 
 @router.put("/me/provider-profile")

@@ -38,5 +38,11 @@ class ProviderProfileResponse(ApiModel):
     average_rating: float | None
 
 
+class ProviderProfileLookup(ApiModel):
+    """`profile` is null until the provider applies."""
+
+    profile: ProviderProfileResponse | None
+
+
 class ReviewRequest(ApiModel):
     note: OptionalMediumText = None

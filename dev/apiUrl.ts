@@ -1,0 +1,3 @@
+export function buildApiUrl(hostname: string): string {
+  return `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? '8000'}`;
+}

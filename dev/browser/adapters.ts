@@ -1,0 +1,26 @@
+import { deviceLocation } from '@/adapters/deviceLocation';
+import type { TokenStore } from '@/adapters/types';
+
+import { buildApiUrl } from '../apiUrl';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFiles, browserPhotoPicker } from './files';
+import { SketchMap } from './SketchMap';
+
+const TOKEN_KEY = 'session-token';
+
+const tokenStore: TokenStore = {
+  readToken: async () => localStorage.getItem(TOKEN_KEY),
+  writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
+  deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+};
+
+export const platformAdapters = {
+  // The end-to-end tests start their own servers, and store the address here.
+  apiUrl: localStorage.getItem('dev-api-url') ?? buildApiUrl(window.location.hostname),
+  tokenStore,
+  location: deviceLocation,
+  photoPicker: browserPhotoPicker,
+  files: browserFiles,
+  DatePicker: BrowserDatePicker,
+  SiteMap: SketchMap,
+};

@@ -1,0 +1,42 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+import type { LocalFile, PhotoPicker } from './types';
+
+// These settings give a JPEG of about 300 kB.
+const MAX_EDGE_PIXELS = 1600;
+const JPEG_QUALITY = 0.65;
+
+async function resizePhoto(uri: string): Promise<LocalFile> {
+  // The picker's own width and height can ignore the EXIF orientation; the decoded image's do not.
+  const context = ImageManipulator.manipulate(uri);
+  const { width, height } = await context.renderAsync();
+  if (Math.max(width, height) > MAX_EDGE_PIXELS) {
+    context.resize(width > height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
+  }
+  const image = await context.renderAsync();
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  return { uri: saved.uri, name: 'photo.jpg', mimeType: 'image/jpeg' };
+}
+
+export const devicePhotoPicker: PhotoPicker = {
+  async pickPhoto(source) {
+    if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+      return { status: 'denied' };
+    }
+    const result =
+      source === 'camera'
+        ? await ImagePicker.launchCameraAsync()
+        : await ImagePicker.launchImageLibraryAsync();
+    const asset = result.assets?.[0];
+    return asset
+      ? { status: 'picked', file: await resizePhoto(asset.uri) }
+      : { status: 'cancelled' };
+  },
+
+  async recoverPendingPhoto() {
+    const result = await ImagePicker.getPendingResultAsync();
+    const asset = result && 'assets' in result ? result.assets?.[0] : undefined;
+    return asset ? resizePhoto(asset.uri) : null;
+  },
+};

@@ -1,0 +1,19 @@
+import { GoogleSignin } from '@react-native-google-signin/google-signin';
+
+import type { IdentityProvider } from './types';
+
+export function createGoogleIdentity(webClientId: string, iosClientId?: string): IdentityProvider {
+  GoogleSignin.configure({ webClientId, iosClientId });
+  return {
+    async requestIdToken() {
+      await GoogleSignin.hasPlayServices();
+      // Without this, Android signs in to the previous account and shows no account chooser.
+      await GoogleSignin.signOut();
+      const response = await GoogleSignin.signIn();
+      return response.type === 'success' ? response.data.idToken : null;
+    },
+    async signOut() {
+      await GoogleSignin.signOut();
+    },
+  };
+}

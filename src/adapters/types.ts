@@ -1,0 +1,76 @@
+import type { ComponentType } from 'react';
+
+export interface LocalFile {
+  uri: string;
+  name: string;
+  mimeType: string;
+}
+
+export interface GeoPoint {
+  lat: number;
+  lng: number;
+}
+
+export interface IdentityProvider {
+  /** Resolves to null when the user cancels. */
+  requestIdToken(): Promise<string | null>;
+  signOut(): Promise<void>;
+}
+
+export interface TokenStore {
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+export type LocationResult =
+  { status: 'found'; point: GeoPoint } | { status: 'denied' } | { status: 'unavailable' };
+
+export interface LocationProvider {
+  getCurrentPoint(): Promise<LocationResult>;
+}
+
+export type PhotoSource = 'camera' | 'gallery';
+
+export type PhotoResult =
+  { status: 'picked'; file: LocalFile } | { status: 'cancelled' } | { status: 'denied' };
+
+/** Every returned photo is already resized for upload. */
+export interface PhotoPicker {
+  pickPhoto(source: PhotoSource): Promise<PhotoResult>;
+  /** Returns the photo of a camera session during which Android killed the app. */
+  recoverPendingPhoto(): Promise<LocalFile | null>;
+}
+
+export interface FileTransfer {
+  /** Resolves to null when the user cancels. */
+  pickFile(mimeTypes: string[]): Promise<LocalFile | null>;
+  createFormPart(file: LocalFile): Promise<Blob>;
+  /** Opens the system's share sheet. */
+  shareFile(content: ArrayBuffer, name: string, mimeType: string): Promise<void>;
+}
+
+/** Mounting the picker opens it. Dates are `YYYY-MM-DD`. */
+export interface DatePickerProps {
+  date: string;
+  minDate: string;
+  maxDate: string;
+  onSelect: (date: string) => void;
+  onClose: () => void;
+}
+
+export interface SiteMapProps {
+  point: GeoPoint;
+}
+
+export interface Adapters {
+  apiUrl: string;
+  identity: IdentityProvider;
+  tokenStore: TokenStore;
+  location: LocationProvider;
+  photoPicker: PhotoPicker;
+  files: FileTransfer;
+  DatePicker: ComponentType<DatePickerProps>;
+  /** Fills its parent. Null where the phone cannot show a map. */
+  SiteMap: ComponentType<SiteMapProps> | null;
+}

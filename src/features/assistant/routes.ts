@@ -1,0 +1,3 @@
+import type { FeatureRoutes } from '@/navigation/routes';
+
+export const assistantRoutes: FeatureRoutes = {};

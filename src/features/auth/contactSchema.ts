@@ -1,0 +1,15 @@
+import * as z from 'zod/mini';
+
+import {
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  phoneSchema,
+} from '@/lib/fieldSchemas';
+
+export const contactSchema = z.object({
+  name: createRequiredTextSchema(120),
+  phone: phoneSchema,
+  orgName: createOptionalTextSchema(120),
+});
+
+export type ContactValues = z.infer<typeof contactSchema>;

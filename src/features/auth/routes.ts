@@ -1,0 +1,16 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { UserUpdate } from '@/api/generated';
+
+export type SelectableRole = NonNullable<UserUpdate['role']>;
+
+export type AuthParams = {
+  SignIn: undefined;
+  RoleChoice: undefined;
+  ContactDetails: { role: SelectableRole } | undefined;
+};
+
+export type AuthScreenProps<Name extends keyof AuthParams> = NativeStackScreenProps<
+  AuthParams,
+  Name
+>;

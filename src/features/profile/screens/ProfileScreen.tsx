@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatPhone, joinParts } from '@/lib/format';
+import { useSession } from '@/lib/SessionContext';
+import { Avatar, Card, Column, ListRow, Row, Screen, TabHeader, Text } from '@/shared/components';
+
+import { LanguageRow } from '../components/LanguageRow';
+import { SignOutRow } from '../components/SignOutRow';
+
+function IdentityCard(): ReactNode {
+  const { t } = useTranslation();
+  const { user, role } = useSession();
+  return (
+    <Card dark>
+      <Row gap="lg">
+        <Avatar name={user.name} size={60} />
+        <Column fill gap="none">
+          <Text variant="section" color="white">
+            {user.name}
+          </Text>
+          <Text variant="detail" color="textMutedOnDark">
+            {joinParts(
+              user.orgName ?? t(`common.roles.${role}`),
+              user.phone && formatPhone(user.phone),
+            )}
+          </Text>
+          <Text variant="detail" color="textMutedOnDark" numberOfLines={1}>
+            {user.email}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+export function ProfileScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen header={<TabHeader title={t('profile.title')} />}>
+      <IdentityCard />
+      <Card>
+        <ListRow
+          icon="person-outline"
+          title={t('profile.editTitle')}
+          subtitle={t('profile.editHint')}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+        <LanguageRow />
+      </Card>
+      <Card>
+        <SignOutRow />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+const numberFormat = new Intl.NumberFormat('en-IN', { maximumFractionDigits: 3 });
+
+/** Uses Indian digit grouping: 12,34,567. */
+export function formatNumber(value: number): string {
+  return numberFormat.format(value);
+}
+
+export function formatRupees(amount: number): string {
+  return `₹${formatNumber(amount)}`;
+}
+
+export function formatCapacity(capacityKw: number): string {
+  return `${formatNumber(capacityKw)} kW`;
+}
+
+export function formatPhone(phone: string): string {
+  return `${phone.slice(0, 5)} ${phone.slice(5)}`;
+}
+
+/** Joins the present parts with a middle dot. */
+export function joinParts(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

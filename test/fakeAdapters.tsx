@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+
+import { Button } from '@/shared/components';
+
+import { API_URL } from './api';
+
+export const PICKED_PHOTO = {
+  uri: 'file:///cache/image.jpg',
+  name: 'photo.jpg',
+  mimeType: 'image/jpeg',
+};
+
+function FakeDatePicker({ maxDate, onSelect }) {
+  return <Button label="Select the last date" onPress={() => onSelect(maxDate)} />;
+}
+
+function FakeSiteMap({ point }) {
+  return <View accessible aria-label={`Map of ${point.lat}, ${point.lng}`} />;
+}
+
+export function createFakeAdapters() {
+  let storedToken = null;
+  return {
+    apiUrl: API_URL,
+    identity: { requestIdToken: jest.fn(async () => 'id-token'), signOut: jest.fn(async () => {}) },
+    tokenStore: {
+      readToken: async () => storedToken,
+      writeToken: async (token) => {
+        storedToken = token;
+      },
+      deleteToken: async () => {
+        storedToken = null;
+      },
+    },
+    location: {
+      getCurrentPoint: jest.fn(async () => ({
+        status: 'found',
+        point: { lat: 12.97, lng: 77.59 },
+      })),
+    },
+    photoPicker: {
+      pickPhoto: jest.fn(async () => ({ status: 'picked', file: PICKED_PHOTO })),
+      recoverPendingPhoto: jest.fn(async () => null),
+    },
+    files: {
+      pickFile: jest.fn(async () => null),
+      createFormPart: async (file) => file.uri,
+      shareFile: jest.fn(async () => {}),
+    },
+    DatePicker: FakeDatePicker,
+    SiteMap: FakeSiteMap,
+  };
+}
