@@ -52,6 +52,11 @@ def draw_roof(*, is_dusty: bool) -> Image.Image:
 
 
 @cache
+def create_blank_photo() -> bytes:
+    return encode_picture(Image.new("RGB", (64, 48), "white"))
+
+
+@cache
 def create_roof_photo(*, is_dusty: bool) -> bytes:
     return encode_picture(draw_roof(is_dusty=is_dusty))
 

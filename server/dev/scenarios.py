@@ -8,7 +8,7 @@ from uuid import uuid4
 from fastapi.testclient import TestClient
 
 from dev.fakes import DEV_TOKEN_PREFIX
-from dev.pictures import create_id_card_photo, create_roof_photo
+from dev.pictures import create_blank_photo
 
 ADMIN_EMAIL = "admin@example.com"
 
@@ -76,7 +76,7 @@ def sign_in_user(client: TestClient, email: str | None = None, **profile: object
 
 
 def upload_photo(user: ApiUser, purpose: str, content: bytes | None = None) -> str:
-    files = {"file": ("image.jpg", content or create_roof_photo(is_dusty=False), "image/jpeg")}
+    files = {"file": ("image.jpg", content or create_blank_photo(), "image/jpeg")}
     return str(user.fetch_json("POST", "/uploads", data={"purpose": purpose}, files=files)["id"])
 
 
@@ -85,7 +85,7 @@ def submit_application(provider: ApiUser, **fields: object) -> Json:
         "businessName": "Sunline Services",
         "pincodes": ["560001"],
         "experienceYears": 6,
-        "idDocumentId": upload_photo(provider, "id_document", create_id_card_photo()),
+        "idDocumentId": upload_photo(provider, "id_document"),
     }
     return dict(provider.fetch_json("PUT", "/me/provider-profile", application | fields))
 
@@ -143,7 +143,7 @@ def build_report_body(provider: ApiUser, booking: Json, **fields: object) -> Jso
     items = provider.fetch_json("GET", f"/bookings/{booking['id']}")["checklistItems"]
     return {
         "checklist": [{"item": item, "ok": True} for item in items],
-        "beforePhotos": [upload_photo(provider, "report_photo", create_roof_photo(is_dusty=True))],
+        "beforePhotos": [upload_photo(provider, "report_photo")],
         "afterPhotos": [upload_photo(provider, "report_photo")],
         "notes": "All panels done. The system restarted normally.",
         **fields,

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from chamak.accounts.admins import grant_admin_role
 from chamak.core.database import Base, build_driver_url
-from chamak.runtime import Runtime
+from chamak.core.storage import Storage
 from dev import scenarios
 from dev.app import create_dev_app, create_dev_settings
 from dev.databases import create_temporary_database
@@ -63,18 +63,23 @@ def set_clock(adapters):
 
 
 @pytest.fixture(scope="session")
-def app(database_url, tmp_path_factory):
-    """Built once, because FastAPI takes longer to compile the routes than a test takes to run."""
+def shared_client(database_url, tmp_path_factory):
+    """Started once, because compiling the routes and SQL takes longer than a test takes to run."""
     settings = create_dev_settings(database_url, tmp_path_factory.mktemp("storage"), run_jobs=False)
-    return create_dev_app(settings, FakeAdapters())
+    with TestClient(create_dev_app(settings, FakeAdapters())) as client:
+        yield client
 
 
 @pytest.fixture
-def client(app, settings, adapters, set_clock):
+def client(shared_client, settings, adapters, set_clock):
+    """Uses this test's `settings`, `adapters` and storage directory."""
     set_clock(START_TIME)
-    app.state.runtime = Runtime(settings, adapters)
-    with TestClient(app) as client:
-        yield client
+    runtime = shared_client.app.state.runtime
+    runtime.settings = settings
+    runtime.adapters = adapters
+    runtime.storage = Storage(settings.storage_url)
+    shared_client.portal.call(runtime.storage.create_root)
+    return shared_client
 
 
 @pytest.fixture

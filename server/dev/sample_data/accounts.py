@@ -8,6 +8,7 @@ from fastapi.testclient import TestClient
 from chamak.core.clock import INDIA_TIMEZONE, to_business_date
 from dev import scenarios
 from dev.fakes import AdjustableClock
+from dev.pictures import create_id_card_photo
 from dev.scenarios import ApiUser, Json
 
 PRICES = {"cleaning": (500, 100), "inspection": (700, 50), "preventive": (1200, 150)}
@@ -47,7 +48,8 @@ def create_provider(
     client: TestClient, email: str, name: str, phone: str, **application: object
 ) -> ApiUser:
     provider = scenarios.sign_in_user(client, email, role="provider", name=name, phone=phone)
-    scenarios.submit_application(provider, **application)
+    document_id = scenarios.upload_photo(provider, "id_document", create_id_card_photo())
+    scenarios.submit_application(provider, idDocumentId=document_id, **application)
     return provider
 
 
@@ -88,7 +90,16 @@ def create_sample_accounts(client: TestClient, clock: AdjustableClock) -> Sample
         pincodes=CITY_PINCODES,
         experienceYears=5,
     )
-    admin.fetch_json("POST", f"/admin/providers/{second_provider.id}/approve", {})
+    provider = create_provider(
+        client,
+        "provider@example.com",
+        "Suresh Kumar",
+        "9845012345",
+        businessName="Sunline Services",
+        pincodes=CITY_PINCODES,
+    )
+    for applicant in (provider, second_provider):
+        admin.fetch_json("POST", f"/admin/providers/{applicant.id}/approve", {})
     sample = SampleAccounts(
         clock=clock,
         services=create_services(admin),
@@ -101,9 +112,7 @@ def create_sample_accounts(client: TestClient, clock: AdjustableClock) -> Sample
             phone="9741098765",
             orgName="Vidya Public Schools",
         ),
-        provider=scenarios.create_verified_provider(
-            admin, "provider@example.com", pincodes=CITY_PINCODES
-        ),
+        provider=provider,
         second_provider=second_provider,
     )
     sample.set_clock(-1)

@@ -1,11 +1,16 @@
 """Sites, and bookings in every status."""
 
 from dev import scenarios
+from dev.pictures import create_roof_photo
 from dev.sample_data.accounts import CITY_PINCODES, SampleAccounts
 from dev.scenarios import ApiUser, Json
 
 NEIGHBOURHOODS = ["Shivajinagar", "Koramangala", "Indiranagar", "Peenya", "Whitefield", "Arekere"]
 SCHOOL_BUILDINGS = ["primary school", "high school", "college", "hostel"]
+
+
+def upload_roof_photo(provider: ApiUser, *, is_dusty: bool) -> str:
+    return scenarios.upload_photo(provider, "report_photo", create_roof_photo(is_dusty=is_dusty))
 
 
 def book_visit(
@@ -47,6 +52,8 @@ def create_past_visit(
         provider,
         booking,
         checklist=[{"item": item, "ok": not has_issue or "Cables" not in item} for item in items],
+        beforePhotos=[upload_roof_photo(provider, is_dusty=True)],
+        afterPhotos=[upload_roof_photo(provider, is_dusty=False)],
         issues="Loose cable clip on the east row" if has_issue else None,
     )
     if stars:
