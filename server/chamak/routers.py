@@ -6,6 +6,7 @@ from chamak.business.router import router as business_router
 from chamak.catalogue.router import router as catalogue_router
 from chamak.dispatch.router import router as dispatch_router
 from chamak.health import router as health_router
+from chamak.home.router import router as home_router
 from chamak.providers.router import router as providers_router
 from chamak.reminders.router import router as reminders_router
 from chamak.reports.router import router as reports_router
@@ -19,6 +20,7 @@ ROUTERS = [
     catalogue_router,
     dispatch_router,
     health_router,
+    home_router,
     providers_router,
     reminders_router,
     reports_router,

@@ -68,6 +68,8 @@ async def submit_report(context: UserContext, booking_id: UUID, body: ReportCrea
         )
     context.db.add(report)
     await record_site_service(context, site, booking)
+    if booking.date == site.last_serviced_at:
+        site.has_issues = body.issues is not None
     await context.db.execute(
         update(ProviderProfile)
         .where(ProviderProfile.user_id == booking.provider_id)

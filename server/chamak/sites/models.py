@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Numeric
+from sqlalchemy import ForeignKey, Index, Numeric, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from chamak.core.database import Base
@@ -51,6 +51,8 @@ class Site(ClientCreated, Base):
     gstin: Mapped[str | None]
     cleaning_interval_days: Mapped[int]
     last_serviced_at: Mapped[date | None]
+    # Whether the report of the latest visit lists issues.
+    has_issues: Mapped[bool] = mapped_column(server_default=false())
     created_at: Mapped[datetime]
     # A deleted site keeps its row, because past bookings reference it.
     deleted_at: Mapped[datetime | None]

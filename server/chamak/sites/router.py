@@ -5,19 +5,26 @@ from fastapi import APIRouter, Query
 
 from chamak.context import AsCustomer, AsUser
 from chamak.core.fields import Pincode
-from chamak.core.pagination import Page, PageQuery
+from chamak.core.pagination import Page
 from chamak.core.states import find_pincode_state
-from chamak.sites import service
-from chamak.sites.schemas import PincodeResponse, SiteCreate, SiteResponse, SiteUpdate
+from chamak.sites import listing, service
+from chamak.sites.schemas import (
+    PincodeResponse,
+    SiteCreate,
+    SiteOverview,
+    SiteQuery,
+    SiteResponse,
+    SiteUpdate,
+)
 
 router = APIRouter(tags=["sites"])
 
 
 @router.get("/sites")
 async def list_sites(
-    context: AsCustomer, query: Annotated[PageQuery, Query()]
-) -> Page[SiteResponse]:
-    return await service.list_sites(context, query)
+    context: AsCustomer, query: Annotated[SiteQuery, Query()]
+) -> Page[SiteOverview]:
+    return await listing.list_sites(context, query)
 
 
 @router.post("/sites", status_code=201)
@@ -26,8 +33,8 @@ async def create_site(context: AsCustomer, body: SiteCreate) -> SiteResponse:
 
 
 @router.get("/sites/{site_id}")
-async def get_site(context: AsCustomer, site_id: UUID) -> SiteResponse:
-    return SiteResponse.model_validate(await service.get_site(context, site_id))
+async def get_site(context: AsCustomer, site_id: UUID) -> SiteOverview:
+    return await listing.get_site_overview(context, site_id)
 
 
 @router.patch("/sites/{site_id}")

@@ -1,9 +1,11 @@
 from datetime import date
-from typing import Annotated
+from enum import StrEnum
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
 
+from chamak.catalogue.models import ServiceKind
 from chamak.core.fields import (
     MediumText,
     OptionalGstin,
@@ -13,6 +15,7 @@ from chamak.core.fields import (
     Pincode,
     ShortText,
 )
+from chamak.core.pagination import PageQuery
 from chamak.core.schemas import ApiModel, CreateRequest
 from chamak.core.states import State
 from chamak.sites.capacity import Capacity, CapacityInput
@@ -79,6 +82,28 @@ class SiteResponse(ApiModel):
     gstin: str | None
     cleaning_interval_days: int
     last_serviced_at: date | None
+
+
+class SiteOverview(SiteResponse):
+    """`nextDueDate` is the earliest due date that no active booking covers."""
+
+    next_due_date: date | None
+    next_due_kind: ServiceKind | None
+    next_visit_date: date | None
+    has_issues: bool
+
+
+class SiteFilter(StrEnum):
+    DUE = "due"
+    OVERDUE = "overdue"
+    BOOKED = "booked"
+    ISSUES = "issues"
+
+
+class SiteQuery(PageQuery):
+    search: OptionalShortText = None
+    sort: Literal["name", "due"] = "name"
+    filter: SiteFilter | None = None
 
 
 class PincodeResponse(ApiModel):

@@ -8,18 +8,18 @@ from chamak.bookings.snapshots import copy_site_fields
 from chamak.context import UserContext
 from chamak.core.errors import ConflictError, InvalidInputError, NotFoundError
 from chamak.core.idempotency import compute_request_digest, find_retried_id
-from chamak.core.pagination import Page, PageQuery, fetch_page
 from chamak.core.states import State, find_pincode_state
 from chamak.providers.models import ProviderProfile
 from chamak.reminders.service import delete_site_reminders, move_site_reminders
+from chamak.sites.listing import build_ownership_condition
 from chamak.sites.models import Site
-from chamak.sites.schemas import OptionalSiteFields, SiteCreate, SiteResponse, SiteUpdate
+from chamak.sites.schemas import OptionalSiteFields, SiteCreate, SiteUpdate
 
 MAX_NAMED_BOOKINGS = 5
 
 
 def select_own_sites(context: UserContext) -> Select[Site]:
-    return select(Site).where(Site.owner_id == context.user_id, Site.deleted_at.is_(None))
+    return select(Site).where(build_ownership_condition(context))
 
 
 async def get_site(context: UserContext, site_id: UUID, *, lock: bool = False) -> Site:
@@ -28,14 +28,6 @@ async def get_site(context: UserContext, site_id: UUID, *, lock: bool = False) -
     if site is None:
         raise NotFoundError("site_not_found")
     return site
-
-
-async def list_sites(context: UserContext, query: PageQuery) -> Page[SiteResponse]:
-    rows, next_cursor = await fetch_page(
-        context.db, select_own_sites(context), query, [Site.name, Site.id]
-    )
-    items = [SiteResponse.model_validate(row.Site) for row in rows]
-    return Page(items=items, next_cursor=next_cursor)
 
 
 def resolve_state(state: State | None, pincode: str) -> State:

@@ -1,0 +1,27 @@
+export function buildSite(fields = {}) {
+  return {
+    id: 'site-1',
+    name: 'Home rooftop',
+    type: 'residential',
+    capacityKw: 5.5,
+    panelCount: 10,
+    roofType: 'rcc',
+    address: '12 Lake Road, Bengaluru',
+    pincode: '560001',
+    state: 'Karnataka',
+    lat: null,
+    lng: null,
+    contactName: null,
+    contactPhone: null,
+    accessNotes: null,
+    billingName: null,
+    gstin: null,
+    cleaningIntervalDays: 90,
+    lastServicedAt: null,
+    nextDueDate: null,
+    nextDueKind: null,
+    nextVisitDate: null,
+    hasIssues: false,
+    ...fields,
+  };
+}
