@@ -11,6 +11,7 @@ from chamak.providers.router import router as providers_router
 from chamak.reminders.router import router as reminders_router
 from chamak.reports.router import router as reports_router
 from chamak.sites.router import router as sites_router
+from chamak.tickets.router import router as tickets_router
 from chamak.uploads.router import router as uploads_router
 
 ROUTERS = [
@@ -25,5 +26,6 @@ ROUTERS = [
     reminders_router,
     reports_router,
     sites_router,
+    tickets_router,
     uploads_router,
 ]

@@ -49,7 +49,8 @@ export type StackParams = {
   ContentEditor: { contentId?: string } | undefined;
 
   Tickets: undefined;
-  NewTicket: { bookingId?: string; subject?: string; message?: string } | undefined;
+  NewTicket:
+    { bookingId?: string; subject?: string; message?: string; chatMessageId?: string } | undefined;
   TicketDetail: { ticketId: string };
   Assistant: undefined;
 

@@ -138,6 +138,32 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_email"), "users", ["email"], unique=False)
     op.create_table(
+        "chat_messages",
+        sa.Column("number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("user", "assistant", name="chatrole", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("is_pending", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("question_id", sa.Uuid(), nullable=True),
+        sa.Column("source", sa.Text(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("request_digest", sa.LargeBinary(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_chat_messages_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_messages")),
+        sa.UniqueConstraint("question_id", name=op.f("uq_chat_messages_question_id")),
+    )
+    op.create_index(
+        op.f("ix_chat_messages_user_id_created_at_number"),
+        "chat_messages",
+        ["user_id", "created_at", "number"],
+        unique=False,
+    )
+    op.create_table(
         "sites",
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -591,4 +617,80 @@ def upgrade() -> None:
             ["booking_id"], ["bookings.id"], name=op.f("fk_reports_booking_id")
         ),
         sa.PrimaryKeyConstraint("booking_id", name=op.f("pk_reports")),
+    )
+    op.create_table(
+        "tickets",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=True),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "answered", "closed", name="ticketstatus", native_enum=False, length=64
+            ),
+            nullable=False,
+        ),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_message_preview", sa.Text(), nullable=False),
+        sa.Column("is_unread_by_user", sa.Boolean(), nullable=False),
+        sa.Column("is_unread_by_support", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("request_digest", sa.LargeBinary(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_tickets_booking_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_tickets_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tickets")),
+    )
+    op.create_index(op.f("ix_tickets_booking_id"), "tickets", ["booking_id"], unique=False)
+    op.create_index(
+        op.f("ix_tickets_status_status_changed_at_id"),
+        "tickets",
+        ["status", "status_changed_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_tickets_user_id_last_message_at_id"),
+        "tickets",
+        ["user_id", "last_message_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "ticket_messages",
+        sa.Column("number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("ticket_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "sender",
+            sa.Enum(
+                "user", "support", "assistant", name="ticketsender", native_enum=False, length=64
+            ),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("request_digest", sa.LargeBinary(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_ticket_messages_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"],
+            ["tickets.id"],
+            name=op.f("fk_ticket_messages_ticket_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ticket_messages")),
+    )
+    op.create_index(
+        op.f("ix_ticket_messages_author_id"), "ticket_messages", ["author_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_ticket_messages_ticket_id_number"),
+        "ticket_messages",
+        ["ticket_id", "number"],
+        unique=False,
     )
