@@ -4,9 +4,11 @@ from chamak.accounts.router import router as accounts_router
 from chamak.bookings.router import router as bookings_router
 from chamak.business.router import router as business_router
 from chamak.catalogue.router import router as catalogue_router
+from chamak.deletion.router import router as deletion_router
 from chamak.dispatch.router import router as dispatch_router
 from chamak.health import router as health_router
 from chamak.home.router import router as home_router
+from chamak.overview.router import router as overview_router
 from chamak.providers.router import router as providers_router
 from chamak.reminders.router import router as reminders_router
 from chamak.reports.router import router as reports_router
@@ -19,9 +21,11 @@ ROUTERS = [
     bookings_router,
     business_router,
     catalogue_router,
+    deletion_router,
     dispatch_router,
     health_router,
     home_router,
+    overview_router,
     providers_router,
     reminders_router,
     reports_router,

@@ -13,8 +13,13 @@ export function formatCapacity(capacityKw: number): string {
   return `${formatNumber(capacityKw)} kW`;
 }
 
+/** The server stores a mobile number as 10 digits, and any other number already formatted. */
+export function isStoredMobileNumber(phone: string): boolean {
+  return /^\d{10}$/.test(phone);
+}
+
 export function formatPhone(phone: string): string {
-  return `${phone.slice(0, 5)} ${phone.slice(5)}`;
+  return isStoredMobileNumber(phone) ? `${phone.slice(0, 5)} ${phone.slice(5)}` : phone;
 }
 
 /** Joins the present parts with a middle dot. */

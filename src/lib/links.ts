@@ -1,6 +1,7 @@
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 
+import { isStoredMobileNumber } from './format';
 import { i18n } from './i18n';
 import { showToast } from './toast';
 
@@ -8,8 +9,11 @@ export function openExternalUrl(url: string): void {
   Linking.openURL(url).catch(() => showToast(i18n.t('common.errors.noApp')));
 }
 
+/** A toll-free number does not connect with a country code, so only a mobile number gets one. */
 export function callPhone(phone: string): void {
-  openExternalUrl(`tel:+91${phone}`);
+  openExternalUrl(
+    isStoredMobileNumber(phone) ? `tel:+91${phone}` : `tel:${phone.replaceAll(' ', '')}`,
+  );
 }
 
 interface Destination {

@@ -1,4 +1,4 @@
-"""Grants and revokes the admin role. Only the command line reaches this module."""
+"""Grants and revokes the admin role. Only the command line calls these functions."""
 
 from datetime import UTC, datetime
 
@@ -9,6 +9,13 @@ from sqlalchemy.orm import Session
 
 from chamak.accounts.models import Role, User
 from chamak.bookings.queries import select_has_active_booking
+
+# Ordered, so that concurrent transactions lock the rows in the same order.
+SELECT_ACTIVE_ADMINS = (
+    select(User)
+    .where(User.role == Role.ADMIN, User.deletion_requested_at.is_(None))
+    .order_by(User.id)
+)
 
 
 class AdminChangeError(Exception):
@@ -37,11 +44,7 @@ def grant_admin_role(session: Session, email: str) -> None:
 
 def revoke_admin_role(session: Session, email: str) -> None:
     email = normalize_email(email)
-    admins = session.scalars(
-        select(User)
-        .where(User.role == Role.ADMIN, User.deletion_requested_at.is_(None))
-        .with_for_update()
-    ).all()
+    admins = session.scalars(SELECT_ACTIVE_ADMINS.with_for_update()).all()
     admin = next((admin for admin in admins if admin.email == email), None)
     if admin is None:
         raise AdminChangeError(f"The account {email} is not an admin.")

@@ -16,10 +16,18 @@ class Role(StrEnum):
 
 class User(Base):
     __tablename__ = "users"
-    __table_args__ = (Index("ix_users_admins", "id", postgresql_where=text("role = 'admin'")),)
+    __table_args__ = (
+        Index("ix_users_admins", "id", postgresql_where=text("role = 'admin'")),
+        Index(
+            "ix_users_awaiting_purge",
+            "deletion_requested_at",
+            "id",
+            postgresql_where=text("deletion_requested_at IS NOT NULL AND purged_at IS NULL"),
+        ),
+    )
 
     id: Mapped[PrimaryKey]
-    # NULL for an admin who was granted the role and has not signed in yet.
+    # NULL for an admin who was granted the role and has not signed in yet, and after a purge.
     google_sub: Mapped[str | None] = mapped_column(unique=True)
     email: Mapped[str] = mapped_column(index=True)
     role: Mapped[Role] = mapped_column(default=Role.CUSTOMER)
@@ -31,3 +39,7 @@ class User(Base):
     reminders_enabled: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime]
     deletion_requested_at: Mapped[datetime | None]
+    purged_at: Mapped[datetime | None]
+
+
+IS_AWAITING_PURGE = User.deletion_requested_at.is_not(None) & User.purged_at.is_(None)

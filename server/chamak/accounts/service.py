@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from sqlalchemy import func, select
 
 from chamak.accounts.identity import Identity
@@ -5,8 +7,10 @@ from chamak.accounts.models import Role, User
 from chamak.accounts.schemas import SessionResponse, UserResponse, UserUpdate
 from chamak.accounts.tokens import encode_session_token
 from chamak.bookings.queries import select_has_active_booking
+from chamak.business.service import find_business
 from chamak.context import Context, UserContext
 from chamak.core.errors import ConflictError
+from chamak.deletion.schedule import format_purge_date
 
 
 def create_session(context: Context, user: User) -> SessionResponse:
@@ -33,9 +37,25 @@ async def find_or_create_user(context: Context, identity: Identity) -> User:
     return user
 
 
+async def build_deletion_refusal(context: Context, requested_at: datetime) -> ConflictError:
+    purge_date = format_purge_date(requested_at, context.language)
+    business = await find_business(context)
+    if business is None:
+        return ConflictError("account_deleted", purge_date=purge_date)
+    return ConflictError(
+        "account_deleted_with_contact",
+        purge_date=purge_date,
+        phone=business.phone,
+        email=business.email,
+    )
+
+
 async def sign_in_user(context: Context, id_token: str) -> SessionResponse:
     identity = await context.runtime.adapters.identity_verifier.verify_token(id_token)
-    return create_session(context, await find_or_create_user(context, identity))
+    user = await find_or_create_user(context, identity)
+    if user.deletion_requested_at:
+        raise await build_deletion_refusal(context, user.deletion_requested_at)
+    return create_session(context, user)
 
 
 async def get_current_user(context: UserContext) -> User:

@@ -1,13 +1,36 @@
+from contextlib import suppress
 from datetime import time
 from typing import Annotated, Self
 
-from pydantic import EmailStr, StringConstraints, model_validator
+import phonenumbers
+from pydantic import AfterValidator, EmailStr, StringConstraints, model_validator
 from pydantic_core import PydanticCustomError
 
-from chamak.core.fields import BlankAsNone, Gstin, MediumText, Phone, ShortText
+from chamak.core.fields import (
+    BlankAsNone,
+    Gstin,
+    MediumText,
+    ShortText,
+    limit_text,
+    normalize_numeric_text,
+    parse_phone,
+)
 from chamak.core.schemas import ApiModel
 from chamak.core.states import State
 
+
+def parse_business_phone(text: str) -> str:
+    """Return a mobile number as 10 digits, and any other number as it is dialled in India."""
+    with suppress(PydanticCustomError):
+        return parse_phone(text)
+    with suppress(phonenumbers.NumberParseException):
+        number = phonenumbers.parse(normalize_numeric_text(text), "IN")
+        if phonenumbers.is_valid_number_for_region(number, "IN") and not number.extension:
+            return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.NATIONAL)
+    raise PydanticCustomError("business_phone_invalid", "phone is not an Indian phone number")
+
+
+BusinessPhone = Annotated[str, limit_text(40), AfterValidator(parse_business_phone)]
 UpiId = Annotated[
     str, StringConstraints(strip_whitespace=True, pattern=r"^[A-Za-z0-9._-]{2,100}@[A-Za-z]{2,64}$")
 ]
@@ -19,7 +42,7 @@ class BusinessDetails(ApiModel):
     state: State
     gstin: Gstin
     signatory: ShortText
-    phone: Phone
+    phone: BusinessPhone
     email: EmailStr
     accounts_email: EmailStr
     upi_id: Annotated[UpiId | None, BlankAsNone] = None

@@ -1,5 +1,7 @@
 from datetime import time
 
+from sqlalchemy.dialects.postgresql import insert
+
 from chamak.business.models import BUSINESS_ID, Business, SlotHours
 from chamak.business.schemas import (
     BusinessDetails,
@@ -8,6 +10,8 @@ from chamak.business.schemas import (
     SlotHoursSettings,
 )
 from chamak.context import Context
+from chamak.core.database import Base
+from chamak.core.schemas import ApiModel
 
 # Panels must not be washed while hot, so no default slot covers midday.
 DEFAULT_SLOT_HOURS = SlotHoursSettings(
@@ -15,12 +19,18 @@ DEFAULT_SLOT_HOURS = SlotHoursSettings(
 )
 
 
+async def upsert_single_row(context: Context, model: type[Base], body: ApiModel) -> None:
+    values = body.model_dump()
+    statement = insert(model).values(id=BUSINESS_ID, **values)
+    await context.db.execute(statement.on_conflict_do_update(index_elements=["id"], set_=values))
+
+
 async def find_business(context: Context) -> Business | None:
     return await context.db.get(Business, BUSINESS_ID)
 
 
 async def save_business(context: Context, body: BusinessDetails) -> None:
-    await context.db.merge(Business(id=BUSINESS_ID, **body.model_dump()))
+    await upsert_single_row(context, Business, body)
 
 
 async def get_slot_hours(context: Context) -> SlotHoursSettings:
@@ -29,7 +39,7 @@ async def get_slot_hours(context: Context) -> SlotHoursSettings:
 
 
 async def save_slot_hours(context: Context, body: SlotHoursSettings) -> None:
-    await context.db.merge(SlotHours(id=BUSINESS_ID, **body.model_dump()))
+    await upsert_single_row(context, SlotHours, body)
 
 
 async def get_public_settings(context: Context) -> PublicSettings:

@@ -1,10 +1,14 @@
+from decimal import Decimal
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from chamak.catalogue import service
+from chamak.catalogue.pricing import Quote, calculate_quote
 from chamak.catalogue.schemas import (
     EditableService,
+    ExampleQuoteQuery,
     ServiceCreate,
     ServiceFields,
     ServiceQuote,
@@ -39,6 +43,13 @@ async def list_editable_services(context: AsAdmin) -> Page[EditableService]:
 @router.get("/admin/service-templates")
 async def list_service_templates(context: AsAdmin) -> Page[ServiceTemplate]:
     return Page(items=list(SERVICE_TEMPLATES.values()), next_cursor=None)
+
+
+@router.get("/admin/example-quote")
+async def get_example_quote(
+    context: AsAdmin, query: Annotated[ExampleQuoteQuery, Query()]
+) -> Quote:
+    return calculate_quote(query.base_price, query.per_kw_price, Decimal(query.capacity_kw))
 
 
 @router.post("/admin/services", status_code=201)

@@ -35,6 +35,12 @@ class ServiceCreate(ServiceFields, CreateRequest):
     pass
 
 
+class ExampleQuoteQuery(ApiModel):
+    base_price: Price
+    per_kw_price: Price
+    capacity_kw: int = Field(ge=1, le=10_000)
+
+
 class ServiceTemplate(ApiModel):
     name: str
     name_hi: str | None

@@ -67,7 +67,8 @@ def build_service_values(body: ServiceFields) -> dict[str, Any]:
         return values | {"checklist": template.checklist, "checklist_hi": template.checklist_hi}
     if len(set(body.checklist)) != len(body.checklist):
         raise InvalidInputError("checklist_has_duplicates", field="checklist")
-    if body.checklist_hi and len(set(body.checklist_hi)) != len(body.checklist):
+    hindi_items = body.checklist_hi
+    if hindi_items and not len(hindi_items) == len(set(hindi_items)) == len(body.checklist):
         raise InvalidInputError("checklist_translation_mismatch", field="checklistHi")
     return values
 

@@ -130,11 +130,19 @@ def upgrade() -> None:
         sa.Column("reminders_enabled", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("purged_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("google_sub", name=op.f("uq_users_google_sub")),
     )
     op.create_index(
         "ix_users_admins", "users", ["id"], unique=False, postgresql_where=sa.text("role = 'admin'")
+    )
+    op.create_index(
+        "ix_users_awaiting_purge",
+        "users",
+        ["deletion_requested_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("deletion_requested_at IS NOT NULL AND purged_at IS NULL"),
     )
     op.create_index(op.f("ix_users_email"), "users", ["email"], unique=False)
     op.create_table(
@@ -437,6 +445,14 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_bookings_date_number"), "bookings", ["date", "number"], unique=False)
     op.create_index(
+        "ix_bookings_demand",
+        "bookings",
+        ["pincode"],
+        unique=False,
+        postgresql_include=["state", "date"],
+        postgresql_where=sa.text("status = 'requested'"),
+    )
+    op.create_index(
         "ix_bookings_provider_active",
         "bookings",
         ["provider_id", "date", "number"],
@@ -454,6 +470,13 @@ def upgrade() -> None:
         "bookings",
         ["site_id", "date", "number"],
         unique=False,
+    )
+    op.create_index(
+        "ix_bookings_totals",
+        "bookings",
+        ["date"],
+        unique=False,
+        postgresql_include=["status", "subtotal"],
     )
     op.create_index(
         "uq_bookings_site_slot",

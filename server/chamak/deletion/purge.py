@@ -1,0 +1,123 @@
+"""Erases a deleted account's personal data.
+
+A row that a booking references stays, with its personal columns overwritten.
+"""
+
+import re
+from uuid import UUID
+
+from sqlalchemy import delete, exists, func, or_, select, update
+
+from chamak.accounts.models import User
+from chamak.bookings.models import Booking, BookingEvent
+from chamak.bookings.queries import select_has_active_booking
+from chamak.context import Context
+from chamak.providers.models import ProviderProfile
+from chamak.reminders.models import Reminder
+from chamak.reports.models import Rating, Report
+from chamak.sites.models import Site
+from chamak.uploads.models import Upload, UploadPurpose
+from chamak.uploads.service import delete_uploads
+
+# Replaces required text that other users' screens still show.
+REDACTED_TEXT = "—"
+
+
+async def purge_sites(context: Context, user_id: UUID) -> None:
+    await context.db.execute(delete(Reminder).where(Reminder.owner_id == user_id))
+    has_booking = exists().where(Booking.site_id == Site.id)
+    await context.db.execute(delete(Site).where(Site.owner_id == user_id, ~has_booking))
+    await context.db.execute(
+        update(Site)
+        .where(Site.owner_id == user_id)
+        .values(
+            name=REDACTED_TEXT,
+            address=REDACTED_TEXT,
+            pincode=REDACTED_TEXT,
+            lat=None,
+            lng=None,
+            contact_name=None,
+            contact_phone=None,
+            access_notes=None,
+            billing_name=None,
+            gstin=None,
+            request_digest=None,
+        )
+    )
+
+
+async def purge_bookings(context: Context, user_id: UUID) -> None:
+    """Keep the date, service, amounts and state of the bookings that the user made."""
+    booking_ids = select(Booking.id).where(Booking.customer_id == user_id)
+    await context.db.execute(
+        update(Booking)
+        .where(Booking.customer_id == user_id)
+        .values(
+            site_name=REDACTED_TEXT,
+            address=REDACTED_TEXT,
+            pincode=REDACTED_TEXT,
+            billing_name=None,
+            gstin=None,
+            cancel_reason=None,
+            request_digest=None,
+        )
+    )
+    for condition in (BookingEvent.booking_id.in_(booking_ids), BookingEvent.actor_id == user_id):
+        await context.db.execute(update(BookingEvent).where(condition).values(reason=None))
+    await context.db.execute(delete(Report).where(Report.booking_id.in_(booking_ids)))
+    await context.db.execute(
+        update(Rating).where(Rating.booking_id.in_(booking_ids)).values(comment=None)
+    )
+
+
+async def purge_provider_profile(context: Context, user: User) -> None:
+    """Keep the customers' reports, without the provider's names and phone number."""
+    profile = await context.db.get(ProviderProfile, user.id)
+    if profile is None:
+        return
+    identifiers = filter(None, [profile.business_name, user.name, user.phone, user.email])
+    pattern = rf"(?<!\w)({'|'.join(map(re.escape, identifiers))})(?!\w)"
+    await context.db.execute(
+        update(Report)
+        .where(Report.booking_id.in_(select(Booking.id).where(Booking.provider_id == user.id)))
+        .values(
+            notes=func.regexp_replace(Report.notes, pattern, REDACTED_TEXT, "gi"),
+            issues=func.regexp_replace(Report.issues, pattern, REDACTED_TEXT, "gi"),
+        )
+    )
+    await context.db.delete(profile)
+    await context.db.flush()
+
+
+async def purge_uploads(context: Context, user_id: UUID) -> None:
+    """Keep the photos of other customers' reports, and Learn media, which is the operator's."""
+    is_in_use_by_others = Upload.unattached_since.is_(None) & Upload.purpose.in_(
+        [UploadPurpose.REPORT_PHOTO, UploadPurpose.CONTENT_MEDIA]
+    )
+    upload_ids = await context.db.scalars(
+        select(Upload.id).where(
+            or_(Upload.reader_id == user_id, (Upload.owner_id == user_id) & ~is_in_use_by_others)
+        )
+    )
+    for upload_id in upload_ids.all():
+        await delete_uploads(context, [upload_id])
+
+
+def purge_identity(user: User) -> None:
+    user.google_sub = None
+    user.email = ""
+    user.name = ""
+    user.phone = None
+    user.org_name = None
+
+
+async def purge_user(context: Context, user: User) -> None:
+    """Purge the locked `user`. Repeating it is safe."""
+    await purge_bookings(context, user.id)
+    await purge_sites(context, user.id)
+    await purge_provider_profile(context, user)
+    await purge_uploads(context, user.id)
+    purge_identity(user)
+    # A job in progress can still add a report, so the purge repeats until that job has ended.
+    if not await context.db.scalar(select_has_active_booking(user.id)):
+        user.purged_at = context.now
