@@ -4,6 +4,7 @@ from chamak.accounts.router import router as accounts_router
 from chamak.bookings.router import router as bookings_router
 from chamak.business.router import router as business_router
 from chamak.catalogue.router import router as catalogue_router
+from chamak.content.router import router as content_router
 from chamak.deletion.router import router as deletion_router
 from chamak.dispatch.router import router as dispatch_router
 from chamak.health import router as health_router
@@ -21,6 +22,7 @@ ROUTERS = [
     bookings_router,
     business_router,
     catalogue_router,
+    content_router,
     deletion_router,
     dispatch_router,
     health_router,

@@ -1,9 +1,10 @@
 """File storage in a local directory or an S3-compatible store, selected by STORAGE_URL."""
 
 import logging
+import shutil
 from collections.abc import Callable
 from contextlib import suppress
-from typing import TypeVar
+from typing import BinaryIO, TypeVar
 
 import fsspec
 from starlette.concurrency import run_in_threadpool
@@ -13,6 +14,9 @@ from chamak.core.errors import NotFoundError, UnavailableError
 logger = logging.getLogger(__name__)
 
 T = TypeVar("T")
+
+# The smallest part size that an S3 multipart upload accepts.
+BLOCK_BYTES = 5 * 1024 * 1024
 
 
 class Storage:
@@ -24,6 +28,15 @@ class Storage:
 
     async def write_file(self, key: str, content: bytes) -> None:
         await self._run_operation(lambda: self._filesystem.pipe_file(self._get_path(key), content))
+
+    async def write_stream(self, key: str, source: BinaryIO) -> None:
+        """Copy `source` to `key` in blocks, without holding all of it in memory."""
+
+        def copy_stream() -> None:
+            with self._filesystem.open(self._get_path(key), "wb", block_size=BLOCK_BYTES) as target:
+                shutil.copyfileobj(source, target)
+
+        await self._run_operation(copy_stream)
 
     async def read_file(self, key: str, start: int | None = None, end: int | None = None) -> bytes:
         """Return the bytes of `key` from offset `start` up to, but excluding, offset `end`."""

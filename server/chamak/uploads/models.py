@@ -7,6 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from chamak.core.database import Base, PrimaryKey
 
+VIDEO_CONTENT_TYPE = "video/mp4"
+
 
 class UploadPurpose(StrEnum):
     REPORT_PHOTO = "report_photo"
@@ -36,6 +38,10 @@ class Upload(Base):
     created_at: Mapped[datetime]
     # NULL while a report, profile, ticket or content item references the upload.
     unattached_since: Mapped[datetime | None]
+
+    @property
+    def is_video(self) -> bool:
+        return self.content_type == VIDEO_CONTENT_TYPE
 
     @property
     def file_key(self) -> str:

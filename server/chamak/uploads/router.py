@@ -7,6 +7,7 @@ from chamak.context import AsUser
 from chamak.core.schemas import ApiModel
 from chamak.uploads import service
 from chamak.uploads.models import UploadPurpose
+from chamak.uploads.streaming import stream_upload
 
 router = APIRouter(tags=["uploads"])
 
@@ -33,6 +34,8 @@ async def download_upload(
     context: AsUser, upload_id: UUID, size: Literal["full", "thumbnail"] = "full"
 ) -> Response:
     upload = await service.get_readable_upload(context, upload_id)
+    if upload.is_video:
+        return await stream_upload(context.runtime.storage, upload, range_header="")
     key = upload.thumbnail_key if size == "thumbnail" else upload.file_key
     return Response(
         await context.runtime.storage.read_file(key),

@@ -14,9 +14,11 @@ from chamak.core.errors import (
     PayloadTooLargeError,
 )
 from chamak.uploads.images import normalize_image
-from chamak.uploads.models import Upload, UploadPurpose
+from chamak.uploads.models import VIDEO_CONTENT_TYPE, Upload, UploadPurpose
+from chamak.uploads.videos import is_mp4_video
 
 MAX_IMAGE_MEGABYTES = 15
+MAX_VIDEO_MEGABYTES = 50
 BYTES_PER_MEGABYTE = 1024 * 1024
 
 UPLOADER_ROLES = {
@@ -27,25 +29,45 @@ UPLOADER_ROLES = {
 }
 
 
+def check_file_size(byte_count: int, max_megabytes: int) -> None:
+    if byte_count > max_megabytes * BYTES_PER_MEGABYTE:
+        raise PayloadTooLargeError("file_too_large", field="file", limit=max_megabytes)
+
+
+async def store_image(context: Context, upload: Upload, file: UploadFile) -> None:
+    check_file_size(upload.byte_count, MAX_IMAGE_MEGABYTES)
+    image = await run_in_threadpool(normalize_image, file.file)
+    upload.content_type = "image/jpeg"
+    upload.byte_count = len(image.content)
+    await context.runtime.storage.write_file(upload.file_key, image.content)
+    await context.runtime.storage.write_file(upload.thumbnail_key, image.thumbnail)
+
+
+async def store_video(context: Context, upload: Upload, file: UploadFile) -> None:
+    check_file_size(upload.byte_count, MAX_VIDEO_MEGABYTES)
+    if not await run_in_threadpool(is_mp4_video, file.file, upload.byte_count):
+        raise InvalidInputError("video_unreadable", field="file")
+    upload.content_type = VIDEO_CONTENT_TYPE
+    await context.runtime.storage.write_stream(upload.file_key, file.file)
+
+
 async def create_upload(context: UserContext, purpose: UploadPurpose, file: UploadFile) -> Upload:
     if context.role not in UPLOADER_ROLES[purpose]:
         raise ForbiddenError("role_forbidden")
     if not file.size:
         raise InvalidInputError("file_empty", field="file")
-    if file.size > MAX_IMAGE_MEGABYTES * BYTES_PER_MEGABYTE:
-        raise PayloadTooLargeError("file_too_large", field="file", limit=MAX_IMAGE_MEGABYTES)
-    image = await run_in_threadpool(normalize_image, file.file)
     upload = Upload(
         id=uuid4(),
         owner_id=context.user_id,
         purpose=purpose,
-        content_type="image/jpeg",
-        byte_count=len(image.content),
+        byte_count=file.size,
         created_at=context.now,
         unattached_since=context.now,
     )
-    await context.runtime.storage.write_file(upload.file_key, image.content)
-    await context.runtime.storage.write_file(upload.thumbnail_key, image.thumbnail)
+    if purpose is UploadPurpose.CONTENT_MEDIA and (file.content_type or "").startswith("video/"):
+        await store_video(context, upload, file)
+    else:
+        await store_image(context, upload, file)
     context.db.add(upload)
     return upload
 

@@ -486,6 +486,43 @@ def upgrade() -> None:
         postgresql_where=sa.text("status <> 'cancelled'"),
     )
     op.create_table(
+        "content",
+        sa.Column(
+            "type",
+            sa.Enum("reel", "tip", "update", name="contenttype", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("title_hi", sa.Text(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=True),
+        sa.Column("body_hi", sa.Text(), nullable=True),
+        sa.Column("thumbnail_id", sa.Uuid(), nullable=True),
+        sa.Column("video_id", sa.Uuid(), nullable=True),
+        sa.Column("video_url", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("request_digest", sa.LargeBinary(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["thumbnail_id"], ["uploads.id"], name=op.f("fk_content_thumbnail_id")
+        ),
+        sa.ForeignKeyConstraint(["video_id"], ["uploads.id"], name=op.f("fk_content_video_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_content")),
+    )
+    op.create_index(op.f("ix_content_created_at_id"), "content", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_content_published_at_id"), "content", ["published_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_content_thumbnail_id"), "content", ["thumbnail_id"], unique=False)
+    op.create_index(
+        op.f("ix_content_type_published_at_id"),
+        "content",
+        ["type", "published_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_content_video_id"), "content", ["video_id"], unique=False)
+    op.create_table(
         "provider_profiles",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("business_name", sa.Text(), nullable=False),
