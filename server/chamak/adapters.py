@@ -5,16 +5,20 @@ from dataclasses import dataclass
 from chamak.accounts.identity import GoogleIdentityVerifier, IdentityVerifier
 from chamak.core.clock import Clock, SystemClock
 from chamak.core.settings import Settings
+from chamak.emails.mailer import Mailer, SmtpMailer
 
 
 @dataclass(frozen=True)
 class Adapters:
     clock: Clock
     identity_verifier: IdentityVerifier
+    # None while the operator has configured no SMTP server.
+    mailer: Mailer | None
 
 
 def create_production_adapters(settings: Settings) -> Adapters:
     return Adapters(
         clock=SystemClock(),
         identity_verifier=GoogleIdentityVerifier(settings.google_client_ids),
+        mailer=SmtpMailer(settings) if settings.smtp_host else None,
     )

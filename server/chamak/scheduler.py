@@ -10,11 +10,13 @@ from datetime import UTC, datetime, timedelta
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from chamak.deletion.jobs import purge_due_accounts
+from chamak.emails.jobs import send_queued_emails
 from chamak.runtime import Runtime
 from chamak.uploads.jobs import delete_unattached_uploads
 
 JOB_INTERVALS: dict[Callable[[Runtime], Awaitable[None]], timedelta] = {
     delete_unattached_uploads: timedelta(hours=6),
+    send_queued_emails: timedelta(seconds=15),
     purge_due_accounts: timedelta(hours=1),
 }
 

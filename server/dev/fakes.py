@@ -1,11 +1,13 @@
 """Stand-ins for the server's adapters."""
 
+from collections import deque
 from dataclasses import dataclass, field
 from datetime import UTC, datetime
 
 from chamak.accounts.identity import Identity
 from chamak.adapters import Adapters
 from chamak.core.errors import UnauthorizedError
+from chamak.emails.mailer import Email
 
 DEV_TOKEN_PREFIX = "dev:"
 
@@ -28,7 +30,18 @@ class FakeIdentityVerifier:
         return Identity(sub=DEV_TOKEN_PREFIX + email, email=email, name="")
 
 
+class FakeMailer:
+    """Keeps the latest emails in memory."""
+
+    def __init__(self) -> None:
+        self.sent_emails: deque[Email] = deque(maxlen=200)
+
+    async def send_email(self, email: Email) -> None:
+        self.sent_emails.append(email)
+
+
 @dataclass(frozen=True)
 class FakeAdapters(Adapters):
     clock: AdjustableClock = field(default_factory=AdjustableClock)
     identity_verifier: FakeIdentityVerifier = field(default_factory=FakeIdentityVerifier)
+    mailer: FakeMailer = field(default_factory=FakeMailer)

@@ -9,6 +9,7 @@ from chamak.bookings.models import Booking, BookingEvent, BookingEventType, Book
 from chamak.bookings.queries import build_visibility_condition, raise_booking_not_found
 from chamak.context import UserContext
 from chamak.core.errors import ConflictError
+from chamak.notifications.booking_events import announce_booking_event
 
 REQUESTED = BookingStatus.REQUESTED
 ASSIGNED = BookingStatus.ASSIGNED
@@ -57,8 +58,14 @@ def check_transition(booking: Booking, event_type: BookingEventType) -> None:
 
 
 async def record_event(
-    context: UserContext, booking: Booking, event_type: BookingEventType, reason: str | None = None
+    context: UserContext,
+    booking: Booking,
+    event_type: BookingEventType,
+    reason: str | None = None,
+    *,
+    announce: bool = True,
 ) -> None:
+    """A batch passes `announce=False`, and calls `announce_booking_batch` once."""
     context.db.add(
         BookingEvent(
             booking_id=booking.id,
@@ -70,6 +77,8 @@ async def record_event(
             created_at=context.now,
         )
     )
+    if announce:
+        await announce_booking_event(context, booking, event_type)
 
 
 async def apply_transition(

@@ -1,8 +1,8 @@
 """Operator settings, read from environment variables."""
 
-from typing import Annotated
+from typing import Annotated, Literal
 
-from pydantic import Field, SecretStr, field_validator
+from pydantic import EmailStr, Field, SecretStr, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -24,6 +24,19 @@ class Settings(DatabaseSettings):
     google_client_ids: Annotated[list[str], NoDecode]
     storage_url: str
     run_jobs: bool = True
+    smtp_host: str = ""
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str = ""
+    smtp_password: SecretStr = SecretStr("")
+    smtp_sender: EmailStr | None = Field(default=None, validate_default=True)
+
+    @field_validator("smtp_sender")
+    @classmethod
+    def check_smtp_sender(cls, sender: str | None, info: ValidationInfo) -> str | None:
+        if sender is None and info.data.get("smtp_host"):
+            raise ValueError("is required when SMTP_HOST is set")
+        return sender
 
     @field_validator("session_secret")
     @classmethod

@@ -172,6 +172,128 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "notifications",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("customer", "provider", "admin", name="role", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "booking_requested",
+                "booking_assigned",
+                "booking_declined",
+                "booking_unassigned",
+                "booking_started",
+                "booking_incident",
+                "booking_start_reverted",
+                "booking_completed",
+                "booking_rescheduled",
+                "booking_cancelled",
+                "booking_rated",
+                "payment_recorded",
+                "ticket_created",
+                "ticket_reply",
+                "application_submitted",
+                "application_approved",
+                "application_rejected",
+                "deletion_requested",
+                "reminder",
+                "batch_requested",
+                name="notificationtype",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column("subject_owner_id", sa.Uuid(), nullable=False),
+        sa.Column("params", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["subject_owner_id"],
+            ["users.id"],
+            name=op.f("fk_notifications_subject_owner_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_subject_owner_id"),
+        "notifications",
+        ["subject_owner_id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id", "role"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_role_id"),
+        "notifications",
+        ["user_id", "role", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "push_tokens",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_push_tokens_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_push_tokens")),
+    )
+    op.create_index(op.f("ix_push_tokens_user_id"), "push_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "queued_emails",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "booking_confirmed",
+                "batch_confirmed",
+                "booking_assigned",
+                "booking_rescheduled",
+                "booking_cancelled",
+                "booking_completed",
+                "invoice_issued",
+                "invoice_copy",
+                "ticket_reply",
+                "application_approved",
+                "application_rejected",
+                "deletion_acknowledged",
+                name="emailtype",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column("params", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_queued_emails_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_queued_emails")),
+    )
+    op.create_index(
+        op.f("ix_queued_emails_next_attempt_at"), "queued_emails", ["next_attempt_at"], unique=False
+    )
+    op.create_index(op.f("ix_queued_emails_user_id"), "queued_emails", ["user_id"], unique=False)
+    op.create_table(
         "sites",
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),

@@ -1,0 +1,67 @@
+"""Sends email through the operator's SMTP server."""
+
+from dataclasses import dataclass
+from io import BytesIO
+from typing import Protocol
+
+from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
+from pydantic import NameEmail
+from starlette.datastructures import Headers, UploadFile
+
+from chamak.core.settings import Settings
+
+SMTP_TIMEOUT_SECONDS = 20
+
+
+@dataclass(frozen=True)
+class Attachment:
+    filename: str
+    content: bytes
+    media_type: str = "application/pdf"
+
+
+@dataclass(frozen=True)
+class Email:
+    address: str
+    subject: str
+    body: str
+    attachment: Attachment | None = None
+
+
+class Mailer(Protocol):
+    async def send_email(self, email: Email) -> None: ...
+
+
+def build_upload_file(attachment: Attachment) -> UploadFile:
+    headers = Headers({"content-type": attachment.media_type})
+    return UploadFile(BytesIO(attachment.content), filename=attachment.filename, headers=headers)
+
+
+class SmtpMailer:
+    def __init__(self, settings: Settings) -> None:
+        self.client = FastMail(
+            ConnectionConfig(
+                MAIL_SERVER=settings.smtp_host,
+                MAIL_PORT=settings.smtp_port,
+                MAIL_STARTTLS=settings.smtp_security == "starttls",
+                MAIL_SSL_TLS=settings.smtp_security == "tls",
+                USE_CREDENTIALS=bool(settings.smtp_username),
+                MAIL_USERNAME=settings.smtp_username,
+                MAIL_PASSWORD=settings.smtp_password,
+                MAIL_FROM=settings.smtp_sender or "",
+                MAIL_FROM_NAME="Chamak",
+                TIMEOUT=SMTP_TIMEOUT_SECONDS,
+            )
+        )
+
+    async def send_email(self, email: Email) -> None:
+        # The body is plain text, so markup that a user typed is never interpreted.
+        message = MessageSchema(
+            recipients=[NameEmail("", email.address)],
+            subject=email.subject,
+            body=email.body,
+            subtype=MessageType.plain,
+            attachments=[build_upload_file(email.attachment)] if email.attachment else [],
+            headers={"Auto-Submitted": "auto-generated"},
+        )
+        await self.client.send_message(message)
