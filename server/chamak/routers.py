@@ -9,6 +9,7 @@ from chamak.deletion.router import router as deletion_router
 from chamak.dispatch.router import router as dispatch_router
 from chamak.health import router as health_router
 from chamak.home.router import router as home_router
+from chamak.jobs.router import router as jobs_router
 from chamak.notifications.router import router as notifications_router
 from chamak.overview.router import router as overview_router
 from chamak.providers.router import router as providers_router
@@ -28,6 +29,7 @@ ROUTERS = [
     dispatch_router,
     health_router,
     home_router,
+    jobs_router,
     overview_router,
     notifications_router,
     providers_router,

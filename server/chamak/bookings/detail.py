@@ -21,6 +21,7 @@ from chamak.bookings.schemas import BookingDetail, BookingEventResponse, SiteAcc
 from chamak.context import UserContext
 from chamak.core.errors import NotFoundError
 from chamak.core.messages import select_translation
+from chamak.jobs.incident_reasons import translate_incident_reason
 from chamak.reports.models import Rating, Report
 from chamak.reports.schemas import ChecklistAnswer, ReportResponse
 from chamak.sites.models import Site
@@ -40,24 +41,26 @@ SELECT_DETAIL = (
     .outerjoin(Rating, Rating.booking_id == Booking.id)
 )
 
-# Other reasons are notes between one party and the operator.
-EVENT_TYPES_WITH_PUBLIC_REASON = {BookingEventType.CANCELLED, BookingEventType.INCIDENT}
+
+def get_visible_reason(context: UserContext, event: BookingEvent) -> str | None:
+    if event.type is BookingEventType.INCIDENT and event.reason:
+        return translate_incident_reason(event.reason, context.language)
+    # Other reasons are notes between one party and the operator.
+    is_visible = context.role is Role.ADMIN or event.type is BookingEventType.CANCELLED
+    return event.reason if is_visible else None
 
 
 async def list_events(context: UserContext, booking_id: UUID) -> list[BookingEventResponse]:
     statement = (
         select(BookingEvent).where(BookingEvent.booking_id == booking_id).order_by(BookingEvent.id)
     )
-    is_admin = context.role is Role.ADMIN
-    if not is_admin:
+    if context.role is not Role.ADMIN:
         statement = statement.where(BookingEvent.type != BookingEventType.ESCALATION_RESOLVED)
     return [
         BookingEventResponse(
             type=event.type,
             actor_role=event.actor_role,
-            reason=event.reason
-            if is_admin or event.type in EVENT_TYPES_WITH_PUBLIC_REASON
-            else None,
+            reason=get_visible_reason(context, event),
             created_at=event.created_at,
         )
         for event in await context.db.scalars(statement)
