@@ -98,6 +98,12 @@ class Booking(ClientCreated, ServiceTerms, Base):
     cancel_reason: Mapped[str | None]
     created_at: Mapped[dt.datetime]
 
+    # Maintained by `apply_transition`, and read by the admin's queue.
+    started_at: Mapped[dt.datetime | None]
+    provider_opened_at: Mapped[dt.datetime | None]
+    has_open_incident: Mapped[bool] = mapped_column(server_default=text("false"))
+    resolved_escalations: Mapped[list[str]] = mapped_column(server_default=text("'{}'"))
+
     # Frozen at confirmation, with the ServiceTerms columns.
     service_name: Mapped[str]
     service_name_hi: Mapped[str | None]

@@ -1,6 +1,7 @@
 """The transition table. Every change of a booking's status goes through `apply_transition`."""
 
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
@@ -81,12 +82,26 @@ async def record_event(
         await announce_booking_event(context, booking, event_type)
 
 
+def update_queue_fields(booking: Booking, event_type: BookingEventType, now: datetime) -> None:
+    """An incident opens an escalation. A booking action closes it and ends all resolutions."""
+    if event_type is BookingEventType.INCIDENT:
+        booking.has_open_incident = True
+    elif event_type is not BookingEventType.ESCALATION_RESOLVED:
+        booking.has_open_incident = False
+        booking.resolved_escalations = []
+    if event_type is BookingEventType.STARTED:
+        booking.started_at = now
+    if event_type in (BookingEventType.ASSIGNED, BookingEventType.RESCHEDULED):
+        booking.provider_opened_at = None
+
+
 async def apply_transition(
     context: UserContext, booking: Booking, event_type: BookingEventType, reason: str | None = None
 ) -> None:
     """Check the table, change the status of the locked `booking` and record the event."""
     check_transition(booking, event_type)
     booking.status = TRANSITIONS[event_type].target or booking.status
+    update_queue_fields(booking, event_type, context.now)
     await record_event(context, booking, event_type, reason)
     if booking.status is REQUESTED:
         booking.provider_id = None

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from chamak.core.database import Base
@@ -14,9 +14,19 @@ class ProviderStatus(StrEnum):
     REJECTED = "rejected"
 
 
+AWAITS_REVIEW_CONDITION = text(
+    "(status = 'pending' OR pending_business_name IS NOT NULL"
+    " OR pending_id_document_id IS NOT NULL)"
+)
+
+
 class ProviderProfile(Base):
     __tablename__ = "provider_profiles"
-    __table_args__ = (Index(None, "pincodes", postgresql_using="gin"),)
+    __table_args__ = (
+        Index(None, "pincodes", postgresql_using="gin"),
+        Index(None, "status", "business_name", "user_id"),
+        Index(None, "submitted_at", "user_id", postgresql_where=AWAITS_REVIEW_CONDITION),
+    )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     business_name: Mapped[str]

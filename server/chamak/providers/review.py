@@ -7,13 +7,16 @@ from sqlalchemy import select
 from chamak.bookings.models import IS_ACTIVE, Booking, BookingEventType, BookingStatus
 from chamak.bookings.transitions import apply_transition
 from chamak.context import UserContext
-from chamak.core.errors import InvalidInputError, NotFoundError
+from chamak.core.errors import ConflictError, InvalidInputError, NotFoundError
 from chamak.providers.models import ProviderProfile, ProviderStatus
 from chamak.providers.queries import IS_CURRENT_PROVIDER
+from chamak.providers.schemas import ReviewedProfile, ReviewRequest
 from chamak.uploads.service import detach_uploads
 
 
-async def lock_profile(context: UserContext, user_id: UUID) -> ProviderProfile:
+async def lock_profile(
+    context: UserContext, user_id: UUID, expected: ReviewedProfile | None
+) -> ProviderProfile:
     profile = await context.db.scalar(
         select(ProviderProfile)
         .where(ProviderProfile.user_id == user_id, IS_CURRENT_PROVIDER)
@@ -21,6 +24,8 @@ async def lock_profile(context: UserContext, user_id: UUID) -> ProviderProfile:
     )
     if profile is None:
         raise NotFoundError("provider_not_found")
+    if expected and expected != ReviewedProfile.model_validate(profile):
+        raise ConflictError("provider_review_outdated")
     return profile
 
 
@@ -49,23 +54,42 @@ async def unassign_provider_jobs(context: UserContext, provider_id: UUID) -> Non
         await apply_transition(context, booking, BookingEventType.UNASSIGNED)
 
 
+def require_note(body: ReviewRequest) -> str:
+    if body.note is None:
+        raise InvalidInputError("review_note_required", field="note")
+    return body.note
+
+
 async def approve_provider(
-    context: UserContext, user_id: UUID, note: str | None
+    context: UserContext, user_id: UUID, body: ReviewRequest
 ) -> ProviderProfile:
-    profile = await lock_profile(context, user_id)
+    """Verify an applicant or a rejected provider, or accept a verified provider's changes."""
+    profile = await lock_profile(context, user_id, body.expected)
     await close_pending_changes(context, profile, accept=True)
     profile.status = ProviderStatus.VERIFIED
-    profile.review_note = note
+    profile.review_note = body.note
     return profile
 
 
-async def reject_provider(context: UserContext, user_id: UUID, note: str | None) -> ProviderProfile:
+async def reject_provider(
+    context: UserContext, user_id: UUID, body: ReviewRequest
+) -> ProviderProfile:
     """Reject an application, or revoke a verified provider."""
-    profile = await lock_profile(context, user_id)
-    if note is None:
-        raise InvalidInputError("review_note_required", field="note")
+    profile = await lock_profile(context, user_id, body.expected)
+    profile.review_note = require_note(body)
     await close_pending_changes(context, profile, accept=False)
     profile.status = ProviderStatus.REJECTED
-    profile.review_note = note
     await unassign_provider_jobs(context, user_id)
+    return profile
+
+
+async def decline_changes(
+    context: UserContext, user_id: UUID, body: ReviewRequest
+) -> ProviderProfile:
+    """Discard a new business name or ID document. The provider stays verified."""
+    profile = await lock_profile(context, user_id, body.expected)
+    if not profile.has_pending_changes:
+        raise ConflictError("provider_has_no_changes")
+    profile.review_note = require_note(body)
+    await close_pending_changes(context, profile, accept=False)
     return profile

@@ -1,14 +1,20 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from chamak.context import AsAdmin, AsProvider
-from chamak.providers import applications, review
+from chamak.core.pagination import Page
+from chamak.providers import applications, directory, review
 from chamak.providers.models import ProviderProfile
 from chamak.providers.schemas import (
     ProviderApplication,
+    ProviderCounts,
+    ProviderDetail,
+    ProviderListItem,
     ProviderProfileLookup,
     ProviderProfileResponse,
+    ProviderQuery,
     ReviewRequest,
 )
 
@@ -29,11 +35,28 @@ async def save_provider_profile(
     return ProviderProfileResponse.model_validate(profile)
 
 
+@router.get("/admin/providers")
+async def list_providers(
+    context: AsAdmin, query: Annotated[ProviderQuery, Query()]
+) -> Page[ProviderListItem]:
+    return await directory.list_providers(context, query)
+
+
+@router.get("/admin/provider-counts")
+async def get_provider_counts(context: AsAdmin) -> ProviderCounts:
+    return await directory.get_provider_counts(context)
+
+
+@router.get("/admin/providers/{user_id}")
+async def get_provider(context: AsAdmin, user_id: UUID) -> ProviderDetail:
+    return await directory.get_provider_detail(context, user_id)
+
+
 @router.post("/admin/providers/{user_id}/approve")
 async def approve_provider(
     context: AsAdmin, user_id: UUID, body: ReviewRequest | None = None
 ) -> ProviderProfileResponse:
-    profile = await review.approve_provider(context, user_id, body.note if body else None)
+    profile = await review.approve_provider(context, user_id, body or ReviewRequest())
     return ProviderProfileResponse.model_validate(profile)
 
 
@@ -41,5 +64,13 @@ async def approve_provider(
 async def reject_provider(
     context: AsAdmin, user_id: UUID, body: ReviewRequest
 ) -> ProviderProfileResponse:
-    profile = await review.reject_provider(context, user_id, body.note)
+    profile = await review.reject_provider(context, user_id, body)
+    return ProviderProfileResponse.model_validate(profile)
+
+
+@router.post("/admin/providers/{user_id}/decline-changes")
+async def decline_provider_changes(
+    context: AsAdmin, user_id: UUID, body: ReviewRequest
+) -> ProviderProfileResponse:
+    profile = await review.decline_changes(context, user_id, body)
     return ProviderProfileResponse.model_validate(profile)

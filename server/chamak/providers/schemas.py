@@ -1,10 +1,11 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
-from chamak.core.fields import OptionalMediumText, Pincode, ShortText
+from chamak.core.fields import OptionalMediumText, OptionalShortText, Pincode, ShortText
+from chamak.core.pagination import PageQuery
 from chamak.core.schemas import ApiModel
 from chamak.providers.models import ProviderStatus
 
@@ -44,5 +45,40 @@ class ProviderProfileLookup(ApiModel):
     profile: ProviderProfileResponse | None
 
 
+class ProviderQuery(PageQuery):
+    view: Literal["review", "verified", "rejected"] | None = None
+    search: OptionalShortText = None
+
+
+class ProviderCounts(ApiModel):
+    review: int
+    verified: int
+    rejected: int
+
+
+class ProviderListItem(ProviderProfileResponse):
+    contact_name: str
+    phone: str | None
+    email: str
+
+
+class ProviderDetail(ProviderListItem):
+    assigned_job_count: int
+    started_job_count: int
+
+
+class ReviewedProfile(ApiModel):
+    """The part of a profile that a decision is about."""
+
+    status: ProviderStatus
+    business_name: str
+    id_document_id: UUID
+    pending_business_name: str | None
+    pending_id_document_id: UUID | None
+
+
 class ReviewRequest(ApiModel):
+    """`expected` is what the caller saw. The call returns 409 when the profile differs by now."""
+
     note: OptionalMediumText = None
+    expected: ReviewedProfile | None = None

@@ -29,3 +29,5 @@ class Rating(Base):
     stars: Mapped[int]
     comment: Mapped[str | None]
     created_at: Mapped[datetime]
+    # Set when an admin resolves the escalation of a low rating.
+    resolved_at: Mapped[datetime | None]

@@ -9,6 +9,7 @@ down_revision = None
 
 
 def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
         "business",
         sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
@@ -145,6 +146,18 @@ def upgrade() -> None:
         postgresql_where=sa.text("deletion_requested_at IS NOT NULL AND purged_at IS NULL"),
     )
     op.create_index(op.f("ix_users_email"), "users", ["email"], unique=False)
+    op.create_index(
+        "ix_users_search",
+        "users",
+        ["name", "org_name", "phone"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={
+            "name": "gin_trgm_ops",
+            "org_name": "gin_trgm_ops",
+            "phone": "gin_trgm_ops",
+        },
+    )
     op.create_table(
         "chat_messages",
         sa.Column("number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -459,6 +472,17 @@ def upgrade() -> None:
         sa.Column("scope_accepted", sa.Boolean(), nullable=False),
         sa.Column("cancel_reason", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("provider_opened_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "has_open_incident", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
+        sa.Column(
+            "resolved_escalations",
+            postgresql.ARRAY(sa.Text()),
+            server_default=sa.text("'{}'"),
+            nullable=False,
+        ),
         sa.Column("service_name", sa.Text(), nullable=False),
         sa.Column("service_name_hi", sa.Text(), nullable=True),
         sa.Column(
@@ -575,6 +599,16 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'requested'"),
     )
     op.create_index(
+        "ix_bookings_open_incident",
+        "bookings",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("has_open_incident"),
+    )
+    op.create_index(
+        "ix_bookings_pincode_date_number", "bookings", ["pincode", "date", "number"], unique=False
+    )
+    op.create_index(
         "ix_bookings_provider_active",
         "bookings",
         ["provider_id", "date", "number"],
@@ -586,6 +620,13 @@ def upgrade() -> None:
         "bookings",
         ["provider_id", "date", "number"],
         unique=False,
+    )
+    op.create_index(
+        "ix_bookings_queue",
+        "bookings",
+        ["status", "date", "number"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('requested', 'assigned', 'in_progress')"),
     )
     op.create_index(
         op.f("ix_bookings_site_id_date_number"),
@@ -690,6 +731,21 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
     )
+    op.create_index(
+        op.f("ix_provider_profiles_status_business_name_user_id"),
+        "provider_profiles",
+        ["status", "business_name", "user_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_provider_profiles_submitted_at_user_id"),
+        "provider_profiles",
+        ["submitted_at", "user_id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "(status = 'pending' OR pending_business_name IS NOT NULL OR pending_id_document_id IS NOT NULL)"
+        ),
+    )
     op.create_table(
         "reminders",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -780,11 +836,19 @@ def upgrade() -> None:
         sa.Column("stars", sa.Integer(), nullable=False),
         sa.Column("comment", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint("stars BETWEEN 1 AND 5", name=op.f("ck_ratings_stars_range")),
         sa.ForeignKeyConstraint(
             ["booking_id"], ["bookings.id"], name=op.f("fk_ratings_booking_id")
         ),
         sa.PrimaryKeyConstraint("booking_id", name=op.f("pk_ratings")),
+    )
+    op.create_index(
+        "ix_ratings_unresolved_low",
+        "ratings",
+        ["booking_id"],
+        unique=False,
+        postgresql_where=sa.text("stars <= 2 AND resolved_at IS NULL"),
     )
     op.create_table(
         "reports",

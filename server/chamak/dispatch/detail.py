@@ -1,0 +1,54 @@
+"""Reads one booking with what only an admin sees."""
+
+from uuid import UUID
+
+from sqlalchemy import case, select
+
+from chamak.accounts.models import User
+from chamak.bookings.detail import get_booking_detail
+from chamak.bookings.listing import IS_CUSTOMER_VISIBLE, IS_PROVIDER_VISIBLE, Customer, Provider
+from chamak.bookings.models import Booking, BookingEvent
+from chamak.context import UserContext
+from chamak.dispatch.escalations import get_escalations
+from chamak.dispatch.queue import HAS_COVERAGE
+from chamak.dispatch.schemas import AdminBookingDetail
+from chamak.providers.models import ProviderProfile
+
+SELECT_ADMIN_FIELDS = (
+    select(
+        Booking.provider_opened_at,
+        HAS_COVERAGE.label("has_coverage"),
+        case((IS_CUSTOMER_VISIBLE, Customer.org_name)).label("customer_org_name"),
+        case((IS_PROVIDER_VISIBLE, Provider.name)).label("provider_contact_name"),
+    )
+    .join(Customer, Customer.id == Booking.customer_id)
+    .outerjoin(Provider, Provider.id == Booking.provider_id)
+)
+
+SELECT_HISTORY = (
+    select(
+        BookingEvent.id,
+        BookingEvent.type,
+        BookingEvent.actor_role,
+        BookingEvent.reason,
+        BookingEvent.created_at,
+        case((User.deletion_requested_at.is_(None), User.name)).label("actor_name"),
+        case((IS_PROVIDER_VISIBLE, ProviderProfile.business_name)).label("provider_name"),
+    )
+    .join(User, User.id == BookingEvent.actor_id)
+    .outerjoin(Provider, Provider.id == BookingEvent.provider_id)
+    .outerjoin(ProviderProfile, ProviderProfile.user_id == BookingEvent.provider_id)
+    .order_by(BookingEvent.id)
+)
+
+
+async def get_admin_booking(context: UserContext, booking_id: UUID) -> AdminBookingDetail:
+    detail = await get_booking_detail(context, booking_id)
+    fields = await context.db.execute(SELECT_ADMIN_FIELDS.where(Booking.id == booking_id))
+    history = await context.db.execute(SELECT_HISTORY.where(BookingEvent.booking_id == booking_id))
+    escalations = await get_escalations(context, [booking_id])
+    return AdminBookingDetail.model_validate(
+        dict(detail)
+        | fields.one()._asdict()
+        | {"escalations": escalations[booking_id], "history": history.all()}
+    )
