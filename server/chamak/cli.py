@@ -20,6 +20,8 @@ from chamak.core.settings import DatabaseSettings, Settings
 from chamak.main import create_api, create_app
 from chamak.migrations import upgrade_database
 
+MAX_SOCKET_MESSAGE_BYTES = 4096
+
 SettingsType = TypeVar("SettingsType", bound=DatabaseSettings)
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
@@ -64,7 +66,14 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> No
     """Serve the API."""
     load_settings(Settings)
     uvicorn.run(
-        "chamak.cli:create_production_app", factory=True, host=host, port=port, workers=workers
+        "chamak.cli:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        # Socket messages are tiny, and a compression context costs memory for each socket.
+        ws_per_message_deflate=False,
+        ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
     )
 
 

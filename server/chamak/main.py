@@ -10,6 +10,7 @@ from pydantic.alias_generators import to_camel
 from chamak.adapters import Adapters
 from chamak.core.error_handlers import ERROR_RESPONSES, register_error_handlers
 from chamak.core.settings import Settings
+from chamak.live.hub import run_hub
 from chamak.routers import ROUTERS
 from chamak.runtime import Runtime
 from chamak.scheduler import run_scheduler
@@ -26,7 +27,8 @@ def get_operation_id(route: APIRoute) -> str:
 async def manage_runtime(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
     await runtime.storage.create_root()
-    async with run_scheduler(runtime):
+    async with run_hub(runtime.settings.database_url) as hub, run_scheduler(runtime):
+        app.state.hub = hub
         yield
     await runtime.engine.dispose()
 

@@ -10,6 +10,7 @@ from chamak.dispatch.router import router as dispatch_router
 from chamak.health import router as health_router
 from chamak.home.router import router as home_router
 from chamak.jobs.router import router as jobs_router
+from chamak.live.router import router as live_router
 from chamak.notifications.router import router as notifications_router
 from chamak.overview.router import router as overview_router
 from chamak.providers.router import router as providers_router
@@ -31,6 +32,7 @@ ROUTERS = [
     home_router,
     jobs_router,
     overview_router,
+    live_router,
     notifications_router,
     providers_router,
     reminders_router,

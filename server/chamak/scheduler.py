@@ -11,12 +11,14 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from chamak.deletion.jobs import purge_due_accounts
 from chamak.emails.jobs import send_queued_emails
+from chamak.reminders.jobs import send_reminder_pushes
 from chamak.runtime import Runtime
 from chamak.uploads.jobs import delete_unattached_uploads
 
 JOB_INTERVALS: dict[Callable[[Runtime], Awaitable[None]], timedelta] = {
     delete_unattached_uploads: timedelta(hours=6),
     send_queued_emails: timedelta(seconds=15),
+    send_reminder_pushes: timedelta(minutes=1),
     purge_due_accounts: timedelta(hours=1),
 }
 

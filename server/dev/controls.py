@@ -24,6 +24,19 @@ async def set_clock(request: Request, body: ClockRequest) -> None:
     get_fake_adapters(request).clock.fixed_now = body.now
 
 
+@router.get("/emails")
+async def list_sent_emails(request: Request) -> list[dict[str, str | None]]:
+    return [
+        {
+            "address": email.address,
+            "subject": email.subject,
+            "body": email.body,
+            "attachment": email.attachment.filename if email.attachment else None,
+        }
+        for email in reversed(get_fake_adapters(request).mailer.sent_emails)
+    ]
+
+
 @router.post("/jobs/run", status_code=204)
 async def run_jobs(request: Request) -> None:
     for job in JOB_INTERVALS:

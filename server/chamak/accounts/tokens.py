@@ -2,6 +2,7 @@
 
 from datetime import UTC, datetime, timedelta
 from functools import cache
+from typing import Any
 from uuid import UUID
 
 import jwt
@@ -24,12 +25,15 @@ def encode_session_token(user: User, secret: SecretStr) -> str:
     return jwt.encode(claims, load_signing_key(secret), ALGORITHM)
 
 
-def decode_session_token(token: str, secret: SecretStr) -> UUID:
-    """Return the user id of a valid `token`."""
+def decode_session_claims(token: str, secret: SecretStr) -> dict[str, Any]:
     try:
-        claims = jwt.decode(
+        return jwt.decode(
             token, load_signing_key(secret), [ALGORITHM], options={"require": ["exp", "sub"]}
         )
     except jwt.InvalidTokenError:
         raise UnauthorizedError("session_invalid") from None
-    return UUID(claims["sub"])
+
+
+def decode_session_token(token: str, secret: SecretStr) -> UUID:
+    """Return the user id of a valid `token`."""
+    return UUID(decode_session_claims(token, secret)["sub"])

@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 from uuid import UUID
 
 from chamak.catalogue.models import ServiceKind
@@ -13,3 +13,12 @@ class ReminderResponse(ApiModel):
     due_date: date
     # The date of the site's earliest active booking of this kind.
     booked_date: date | None
+
+
+class ScheduledPush(ApiModel):
+    push_id: str
+    # None when the push covers several sites.
+    site_id: UUID | None
+    title: str
+    body: str
+    fire_at: datetime

@@ -765,6 +765,8 @@ def upgrade() -> None:
         ),
         sa.Column("serviced_on", sa.Date(), nullable=False),
         sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("advance_sent_for", sa.Date(), nullable=True),
+        sa.Column("due_sent_for", sa.Date(), nullable=True),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_reminders_owner_id")),
         sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_reminders_site_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reminders")),
@@ -772,7 +774,20 @@ def upgrade() -> None:
             "site_id", "service_kind", name=op.f("uq_reminders_site_id_service_kind")
         ),
     )
-    op.create_index(op.f("ix_reminders_due_date"), "reminders", ["due_date"], unique=False)
+    op.create_index(
+        "ix_reminders_advance_unsent",
+        "reminders",
+        ["due_date"],
+        unique=False,
+        postgresql_where=sa.text("advance_sent_for IS DISTINCT FROM due_date"),
+    )
+    op.create_index(
+        "ix_reminders_due_unsent",
+        "reminders",
+        ["due_date"],
+        unique=False,
+        postgresql_where=sa.text("due_sent_for IS DISTINCT FROM due_date"),
+    )
     op.create_index(
         op.f("ix_reminders_owner_id_due_date_id"),
         "reminders",
