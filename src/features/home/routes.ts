@@ -1,3 +1,16 @@
 import type { FeatureRoutes } from '@/navigation/routes';
 
-export const homeRoutes: FeatureRoutes = {};
+import { HomeScreen } from './screens/HomeScreen';
+
+export const homeRoutes: FeatureRoutes = {
+  tabs: [
+    {
+      name: 'Home',
+      component: HomeScreen,
+      roles: ['customer'],
+      path: 'home',
+      icon: 'home-outline',
+      selectedIcon: 'home',
+    },
+  ],
+};

@@ -1,3 +1,15 @@
 import type { FeatureRoutes } from '@/navigation/routes';
 
-export const sitesRoutes: FeatureRoutes = {};
+import { SiteDetailScreen } from './screens/SiteDetailScreen';
+import { SiteEditorScreen } from './screens/SiteEditorScreen';
+import { SitesScreen } from './screens/SitesScreen';
+
+const roles = ['customer'] as const;
+
+export const sitesRoutes: FeatureRoutes = {
+  screens: [
+    { name: 'Sites', component: SitesScreen, roles, path: 'sites' },
+    { name: 'SiteDetail', component: SiteDetailScreen, roles, path: 'sites/:siteId' },
+    { name: 'SiteEditor', component: SiteEditorScreen, roles, path: 'sites/edit' },
+  ],
+};

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ReminderResponse } from '@/api/generated';
+import { describeDueDate, isDueSoon } from '@/features/sites/dueDates';
+import { countDaysUntil } from '@/lib/dates';
+import { Button, Card, ListRow, SectionHeader } from '@/shared/components';
+
+function ReminderCard({ reminder }: { reminder: ReminderResponse }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { siteId, siteName, serviceKind, dueDate } = reminder;
+  const service = t(`common.serviceKinds.${serviceKind}`);
+  return (
+    <Card>
+      <ListRow
+        icon="alarm-outline"
+        tone={countDaysUntil(dueDate) < 0 ? 'danger' : 'tint'}
+        title={siteName}
+        subtitle={describeDueDate(serviceKind, dueDate)}
+        trailing={
+          <Button
+            compact
+            requiresConnection
+            variant="secondary"
+            label={t('home.book')}
+            accessibilityLabel={t('home.bookForSite', { service, siteName })}
+            onPress={() => navigation.navigate('BookService', { siteId, serviceKind })}
+          />
+        }
+      />
+    </Card>
+  );
+}
+
+interface RemindersProps {
+  reminders: ReminderResponse[];
+  headerAction?: ReactNode;
+}
+
+export function Reminders({ reminders, headerAction }: RemindersProps): ReactNode {
+  const { t } = useTranslation();
+  const dueReminders = reminders.filter(({ dueDate }) => isDueSoon(dueDate));
+  const hasDueReminder = dueReminders.length > 0;
+  return (
+    <>
+      <SectionHeader
+        title={t(hasDueReminder ? 'home.dueSoon' : 'home.reminders')}
+        action={headerAction}
+      />
+      {(hasDueReminder ? dueReminders : reminders).map((reminder) => (
+        <ReminderCard key={reminder.id} reminder={reminder} />
+      ))}
+      {reminders.length === 0 && (
+        <Card>
+          <ListRow
+            icon="alarm-outline"
+            title={t('home.noReminders.title')}
+            subtitle={t('home.noReminders.message')}
+          />
+        </Card>
+      )}
+    </>
+  );
+}

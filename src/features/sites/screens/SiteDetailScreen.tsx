@@ -1,0 +1,98 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SiteOverview } from '@/api/generated';
+import { formatDate } from '@/lib/dates';
+import { ApiError } from '@/lib/errors';
+import { formatNumber } from '@/lib/format';
+import { invalidateTopics } from '@/lib/queryCache';
+import type { ScreenProps } from '@/navigation/routes';
+import {
+  BackHeader,
+  Button,
+  IconButton,
+  QueryContent,
+  Screen,
+  SectionHeader,
+  StatsCard,
+  Text,
+} from '@/shared/components';
+
+import { DeleteSiteSheet } from '../components/DeleteSiteSheet';
+import { SiteDetailsCard } from '../components/SiteDetailsCard';
+import { SiteHistory } from '../components/SiteHistory';
+import { SiteLocationCard } from '../components/SiteLocationCard';
+import { SiteStatusChips } from '../components/SiteStatusChips';
+import { useSite } from '../hooks/useSite';
+
+function SiteContent({ site }: { site: SiteOverview }): ReactNode {
+  const { t } = useTranslation();
+  const [isDeleteOpen, setIsDeleteOpen] = useState(false);
+  const lastVisit = site.lastServicedAt ? formatDate(site.lastServicedAt, 'short') : '–';
+  return (
+    <>
+      <Text role="heading" variant="heading">
+        {site.name}
+      </Text>
+      <SiteStatusChips site={site} />
+      <StatsCard
+        stats={[
+          { label: 'kW', value: formatNumber(site.capacityKw) },
+          { label: t('sites.detail.panels'), value: formatNumber(site.panelCount) },
+          { label: t('sites.detail.lastVisit'), value: lastVisit },
+        ]}
+      />
+      <SiteLocationCard site={site} />
+      <SectionHeader title={t('sites.detail.history')} />
+      <SiteHistory siteId={site.id} />
+      <SectionHeader title={t('sites.detail.details')} />
+      <SiteDetailsCard site={site} />
+      <Button
+        requiresConnection
+        variant="dangerLink"
+        icon="trash-outline"
+        label={t('sites.delete.action')}
+        onPress={() => setIsDeleteOpen(true)}
+      />
+      {isDeleteOpen && <DeleteSiteSheet site={site} onClose={() => setIsDeleteOpen(false)} />}
+    </>
+  );
+}
+
+export function SiteDetailScreen({ navigation, route }: ScreenProps<'SiteDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const { siteId } = route.params;
+  const query = useSite(siteId);
+  const isDeleted = query.error instanceof ApiError && query.error.status === 404;
+  const hasActions = query.data !== undefined && !isDeleted;
+  const refreshSite = (): Promise<unknown> => {
+    invalidateTopics(['bookings']);
+    return query.refetch();
+  };
+
+  const editButton = (
+    <IconButton
+      variant="square"
+      icon="create-outline"
+      label={t('sites.editor.editTitle')}
+      onPress={() => navigation.navigate('SiteEditor', { siteId })}
+    />
+  );
+  const bookButton = (
+    <Button
+      label={t('sites.bookService')}
+      requiresConnection={t('sites.bookOffline')}
+      onPress={() => navigation.navigate('BookService', { siteId })}
+    />
+  );
+
+  return (
+    <Screen
+      header={<BackHeader title={t('sites.detail.title')} action={hasActions && editButton} />}
+      footer={hasActions && bookButton}
+      onRefresh={refreshSite}
+    >
+      <QueryContent query={query}>{(site) => <SiteContent site={site} />}</QueryContent>
+    </Screen>
+  );
+}
