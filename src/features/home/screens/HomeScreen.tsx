@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { HomeResponse } from '@/api/generated';
+import { NotificationBell } from '@/features/notifications/components/NotificationBell';
 import { NoSites } from '@/features/sites/components/NoSites';
 import { formatDate, getCurrentHour, getToday } from '@/lib/dates';
 import { formatNumber } from '@/lib/format';
@@ -71,6 +72,7 @@ export function HomeScreen(): ReactNode {
           avatarName={user.name}
           title={t(`home.greetings.${hasNoSites ? 'welcome' : getGreetingPeriod()}`)}
           subtitle={formatDate(getToday(), 'longWithWeekday')}
+          action={<NotificationBell />}
         />
       }
     >

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +10,7 @@ const BOOKINGS_PER_STEP = 5;
 
 export function SiteHistory({ siteId }: { siteId: string }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const query = useBookings({ siteId });
   const [visibleCount, setVisibleCount] = useState(BOOKINGS_PER_STEP);
   const hasHiddenBookings = (query.data?.length ?? 0) > visibleCount;
@@ -33,7 +35,7 @@ export function SiteHistory({ siteId }: { siteId: string }): ReactNode {
       {(bookings) => (
         <>
           {bookings.slice(0, visibleCount).map((booking) => (
-            <BookingCard key={booking.id} booking={booking} />
+            <BookingCard key={booking.id} booking={booking} onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })} />
           ))}
           {(hasHiddenBookings || query.hasNextPage) && (
             <Button
