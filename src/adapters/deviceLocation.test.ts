@@ -13,9 +13,14 @@ beforeEach(() => {
 });
 
 it('returns the point of a GPS fix', async () => {
-  Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 12.97, longitude: 77.59 } });
+  Location.getCurrentPositionAsync.mockResolvedValue({
+    coords: { latitude: 12.97, longitude: 77.59 },
+  });
 
-  expect(await deviceLocation.getCurrentPoint()).toEqual({ status: 'found', point: { lat: 12.97, lng: 77.59 } });
+  expect(await deviceLocation.getCurrentPoint()).toEqual({
+    status: 'found',
+    point: { lat: 12.97, lng: 77.59 },
+  });
 });
 
 it('returns denied when the permission is refused', async () => {

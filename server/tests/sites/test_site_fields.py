@@ -57,7 +57,12 @@ def test_malformed_pincode_is_refused(pincode):
 
 @pytest.mark.parametrize(
     ("pincode", "expected"),
-    [("500001", "Telangana"), ("518001", "Andhra Pradesh"), ("403001", "Goa"), ("194101", "Ladakh")],
+    [
+        ("500001", "Telangana"),
+        ("518001", "Andhra Pradesh"),
+        ("403001", "Goa"),
+        ("194101", "Ladakh"),
+    ],
 )
 def test_state_follows_pincode_prefix(pincode, expected):
     assert find_pincode_state(pincode) == expected

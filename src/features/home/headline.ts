@@ -1,4 +1,5 @@
 import type { BookingListItem, HomeResponse, ReminderResponse } from '@/api/generated';
+import { isVisitMissed } from '@/features/bookings/schedule';
 import { countDaysUntil, formatDate } from '@/lib/dates';
 import { i18n } from '@/lib/i18n';
 
@@ -11,7 +12,7 @@ function buildVisitHeadline(booking: BookingListItem): Headline {
   if (booking.status === 'in_progress') {
     return { title: t('home.headline.started'), caption: t('home.headline.reportPending') };
   }
-  if (dayCount < 0) {
+  if (isVisitMissed(booking)) {
     const date = formatDate(booking.date, 'short');
     return { title: t('home.headline.delayed'), caption: t('home.headline.notStarted', { date }) };
   }
@@ -29,7 +30,9 @@ function buildReminderHeadline({ dueDate, serviceKind }: ReminderResponse): Head
   if (dayCount === 0) {
     return { title: t('common.dates.today'), caption: t('home.headline.isDue', { service }) };
   }
-  const caption = t(dayCount < 0 ? 'home.headline.sinceDue' : 'home.headline.untilDue', { service });
+  const caption = t(dayCount < 0 ? 'home.headline.sinceDue' : 'home.headline.untilDue', {
+    service,
+  });
   return { dayCount: Math.abs(dayCount), caption };
 }
 

@@ -113,7 +113,10 @@ describe('editor', () => {
   });
 
   it('sends the same id when a save is retried', async () => {
-    const createSite = mockRefusal('POST /sites', 500, { code: 'internal_error', message: 'Failed' });
+    const createSite = mockRefusal('POST /sites', 500, {
+      code: 'internal_error',
+      message: 'Failed',
+    });
     await renderApp({ path: 'sites/edit' });
     await fillRequiredFields();
     await pressControl('Save site');

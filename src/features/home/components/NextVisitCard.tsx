@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import type { BookingListItem, SlotHoursSettings } from '@/api/generated';
 import { StatusChip } from '@/features/bookings/components/StatusChip';
 import { VerifiedBadge } from '@/features/bookings/components/VerifiedBadge';
-import { countDaysUntil, formatRelativeDate, formatTimeRange } from '@/lib/dates';
+import { isVisitMissed } from '@/features/bookings/schedule';
+import { formatRelativeDate, formatTimeRange } from '@/lib/dates';
 import { joinParts } from '@/lib/format';
 import { colors } from '@/lib/theme';
 import { Card, Column, Divider, Icon, Overline, Row, Text } from '@/shared/components';
@@ -15,9 +16,9 @@ interface NextVisitCardProps {
   slotHours: SlotHoursSettings;
 }
 
-function getVisitPhase({ status, date }: BookingListItem): 'current' | 'delayed' | 'next' {
-  if (status === 'in_progress') return 'current';
-  return countDaysUntil(date) < 0 ? 'delayed' : 'next';
+function getVisitPhase(booking: BookingListItem): 'current' | 'delayed' | 'next' {
+  if (booking.status === 'in_progress') return 'current';
+  return isVisitMissed(booking) ? 'delayed' : 'next';
 }
 
 export function NextVisitCard({ booking, slotHours }: NextVisitCardProps): ReactNode {

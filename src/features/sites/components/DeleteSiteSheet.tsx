@@ -8,7 +8,13 @@ import { ConfirmSheet } from '@/shared/components';
 
 import { useDeleteSite } from '../hooks/useSiteMutations';
 
-export function DeleteSiteSheet({ site, onClose }: { site: SiteResponse; onClose: () => void }): ReactNode {
+export function DeleteSiteSheet({
+  site,
+  onClose,
+}: {
+  site: SiteResponse;
+  onClose: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const deletion = useDeleteSite(site.id, () => {

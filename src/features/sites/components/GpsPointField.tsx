@@ -34,7 +34,11 @@ export function GpsPointField({ form: { control, setValue } }: { form: SiteForm 
         title={t('sites.location.added')}
         subtitle={`${lat.toFixed(COORDINATE_DIGITS)}, ${lng.toFixed(COORDINATE_DIGITS)}`}
         trailing={
-          <Button variant="link" label={t('sites.location.remove')} onPress={() => setPoint(null)} />
+          <Button
+            variant="link"
+            label={t('sites.location.remove')}
+            onPress={() => setPoint(null)}
+          />
         }
       />
     );
@@ -53,7 +57,9 @@ export function GpsPointField({ form: { control, setValue } }: { form: SiteForm 
         {t('sites.location.hint')}
       </Text>
       {status === 'denied' && <PermissionNotice message={t('sites.location.denied')} />}
-      {status === 'unavailable' && <Notice tone="warning" message={t('sites.location.unavailable')} />}
+      {status === 'unavailable' && (
+        <Notice tone="warning" message={t('sites.location.unavailable')} />
+      )}
     </Column>
   );
 }

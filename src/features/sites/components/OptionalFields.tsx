@@ -6,7 +6,13 @@ import { Card, FormTextField, Icon, ListRow } from '@/shared/components';
 import type { SiteForm } from '../siteSchema';
 
 /** Collapsed for a new site. It stays open afterwards, so that no field's error is hidden. */
-export function OptionalFields({ form: { control }, isNewSite }: { form: SiteForm; isNewSite: boolean }): ReactNode {
+export function OptionalFields({
+  form: { control },
+  isNewSite,
+}: {
+  form: SiteForm;
+  isNewSite: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(!isNewSite);
   const heading = { title: t('sites.editor.more'), subtitle: t('sites.editor.moreHint') };

@@ -8,7 +8,13 @@ import { Card, Divider, Icon, ListRow } from '@/shared/components';
 import { SITE_ICONS } from '../siteIcons';
 import { SiteStatusChips } from './SiteStatusChips';
 
-export function SiteCard({ site, onPress }: { site: SiteOverview; onPress: () => void }): ReactNode {
+export function SiteCard({
+  site,
+  onPress,
+}: {
+  site: SiteOverview;
+  onPress: () => void;
+}): ReactNode {
   return (
     <Card onPress={onPress}>
       <ListRow

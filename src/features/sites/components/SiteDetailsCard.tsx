@@ -21,7 +21,9 @@ export function SiteDetailsCard({ site }: { site: SiteResponse }): ReactNode {
     <Card>
       {fieldNames.map(
         (name) =>
-          values[name] && <ValueRow key={name} label={t(`sites.fields.${name}`)} value={values[name]} />,
+          values[name] && (
+            <ValueRow key={name} label={t(`sites.fields.${name}`)} value={values[name]} />
+          ),
       )}
       {site.accessNotes && (
         <Column gap="none">

@@ -35,7 +35,11 @@ export function SiteHistory({ siteId }: { siteId: string }): ReactNode {
       {(bookings) => (
         <>
           {bookings.slice(0, visibleCount).map((booking) => (
-            <BookingCard key={booking.id} booking={booking} onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })} />
+            <BookingCard
+              key={booking.id}
+              booking={booking}
+              onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
+            />
           ))}
           {(hasHiddenBookings || query.hasNextPage) && (
             <Button

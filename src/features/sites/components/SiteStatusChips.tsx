@@ -19,7 +19,10 @@ export function SiteStatusChips({ site }: { site: SiteOverview }): ReactNode {
   return (
     <Row wrap gap="sm">
       {nextVisitDate && (
-        <Chip tone="teal" label={t('sites.bookedFor', { date: formatDate(nextVisitDate, 'short') })} />
+        <Chip
+          tone="teal"
+          label={t('sites.bookedFor', { date: formatDate(nextVisitDate, 'short') })}
+        />
       )}
       {nextDueDate && nextDueKind && (
         <Chip tone={getDueTone(nextDueDate)} label={describeDueDate(nextDueKind, nextDueDate)} />

@@ -20,7 +20,10 @@ export function SystemFields({ form: { control } }: { form: SiteForm }): ReactNo
         control={control}
         name="type"
         label={t('sites.fields.type')}
-        options={Object.values(SiteType).map((value) => ({ value, label: t(`sites.types.${value}`) }))}
+        options={Object.values(SiteType).map((value) => ({
+          value,
+          label: t(`sites.types.${value}`),
+        }))}
       />
       <Row align="flex-start">
         <Column fill>
@@ -45,7 +48,10 @@ export function SystemFields({ form: { control } }: { form: SiteForm }): ReactNo
         control={control}
         name="roofType"
         label={t('sites.fields.roofType')}
-        options={Object.values(RoofType).map((value) => ({ value, label: t(`sites.roofTypes.${value}`) }))}
+        options={Object.values(RoofType).map((value) => ({
+          value,
+          label: t(`sites.roofTypes.${value}`),
+        }))}
       />
     </Card>
   );

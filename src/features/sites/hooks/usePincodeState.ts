@@ -12,11 +12,15 @@ export function usePincodeState({ control, formState, setValue }: SiteForm): voi
   const pincode = normalizeNumericText(useWatch({ control, name: 'pincode' }));
   const savedValues = formState.defaultValues;
   const isSavedPincode = pincode === savedValues?.pincode;
-  const lookup = useApiQuery(['sites', 'pincode', pincode], () => getPincode({ path: { pincode } }), {
-    enabled: isPincode(pincode) && !isSavedPincode,
-    staleTime: Infinity,
-    gcTime: 0,
-  });
+  const lookup = useApiQuery(
+    ['sites', 'pincode', pincode],
+    () => getPincode({ path: { pincode } }),
+    {
+      enabled: isPincode(pincode) && !isSavedPincode,
+      staleTime: Infinity,
+      gcTime: 0,
+    },
+  );
   const defaultState = (isSavedPincode ? savedValues.state : lookup.data?.state) ?? null;
   useEffect(() => setValue('state', defaultState), [defaultState, setValue]);
 }

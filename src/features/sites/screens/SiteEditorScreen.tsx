@@ -16,12 +16,12 @@ import { OptionalFields } from '../components/OptionalFields';
 import { SystemFields } from '../components/SystemFields';
 import { useSite } from '../hooks/useSite';
 import { useSaveSite } from '../hooks/useSiteMutations';
-import { buildSiteInput, siteSchema } from '../siteSchema';
+import { buildSiteInput, siteSchema, type SiteInput, type SiteValues } from '../siteSchema';
 
 function SiteEditor({ site }: { site?: SiteResponse }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const form = useForm({
+  const form = useForm<SiteInput, unknown, SiteValues>({
     resolver: standardSchemaResolver(siteSchema),
     defaultValues: buildSiteInput(site),
   });
@@ -41,7 +41,12 @@ function SiteEditor({ site }: { site?: SiteResponse }): ReactNode {
       footer={
         <>
           <ErrorNotice error={errors.root?.message ?? errors.state?.message} />
-          <Button requiresConnection label={t('sites.editor.save')} loading={isSubmitting} onPress={submit} />
+          <Button
+            requiresConnection
+            label={t('sites.editor.save')}
+            loading={isSubmitting}
+            onPress={submit}
+          />
         </>
       }
     >

@@ -64,7 +64,10 @@ export function SitesScreen({ navigation, route }: ScreenProps<'Sites'>): ReactN
         empty={isFiltered ? noMatches : <NoSites />}
         getKey={(site) => site.id}
         renderItem={(site) => (
-          <SiteCard site={site} onPress={() => navigation.navigate('SiteDetail', { siteId: site.id })} />
+          <SiteCard
+            site={site}
+            onPress={() => navigation.navigate('SiteDetail', { siteId: site.id })}
+          />
         )}
       />
     </ListScreen>
