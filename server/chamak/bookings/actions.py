@@ -33,9 +33,7 @@ async def reschedule_booking(context: UserContext, booking: Booking, body: Booki
     if (booking.date, booking.slot) == (body.date, body.slot):
         return
     check_change_deadline(context, booking)
-    # An admin can also move a visit to today, for example from the morning to the afternoon.
-    if not (context.role is Role.ADMIN and body.date == context.today):
-        check_date_is_bookable(body.date, context.today)
+    check_date_is_bookable(body.date, context.today, context.role)
     booking.date = body.date
     booking.slot = body.slot
     with report_slot_conflict():

@@ -38,7 +38,7 @@ async def create_booking(context: UserContext, body: BookingCreate) -> UUID:
     site = await get_site(context, body.site_id, lock=True)
     if not body.scope_accepted:
         raise InvalidInputError("scope_not_accepted", field="scopeAccepted")
-    check_date_is_bookable(body.date, context.today)
+    check_date_is_bookable(body.date, context.today, context.role)
     service = await get_active_service(context, body.service_id)
     quote = calculate_quote(service.base_price, service.per_kw_price, site.capacity_kw)
     if quote.total != body.expected_total:

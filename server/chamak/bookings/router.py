@@ -38,7 +38,7 @@ async def create_booking(context: AsCustomer, body: BookingCreate) -> BookingDet
 async def list_booking_dates(context: AsCustomerOrAdmin) -> Page[BookableDate]:
     items = [
         BookableDate(date=date, change_deadline=get_change_deadline(date, context.today))
-        for date in list_bookable_dates(context.today)
+        for date in list_bookable_dates(context.today, context.role)
     ]
     return Page(items=items, next_cursor=None)
 

@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SiteOverview } from '@/api/generated';
+import { useSites } from '@/features/sites/hooks/useSites';
+import {
+  Button,
+  EmptyState,
+  FilterChip,
+  FilterChips,
+  IconButton,
+  ListScreen,
+  PagedList,
+  TabHeader,
+} from '@/shared/components';
+
+import { BookingCard } from '../components/BookingCard';
+import { SiteFilterSheet } from '../components/SiteFilterSheet';
+import { useBookings } from '../hooks/useBookings';
+
+const PERIODS = ['upcoming', 'past'] as const;
+
+export function BookingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
+  const [site, setSite] = useState<SiteOverview>();
+  const [openSheet, setOpenSheet] = useState<'sites' | null>(null);
+  const bookings = useBookings({ period, siteId: site?.id });
+  const hasSeveralSites = (useSites().data?.length ?? 0) > 1;
+  const loadedCount = bookings.data?.length ?? 0;
+  const countText = bookings.hasNextPage ? `${loadedCount}+` : loadedCount;
+  const openBookingFlow = (): void => navigation.navigate('BookService');
+
+  const header = (
+    <>
+      <TabHeader
+        title={t('common.tabs.Bookings')}
+        subtitle={
+          loadedCount > 0
+            ? t(`bookings.list.${period}.count`, { countText })
+            : t(`bookings.list.${period}.subtitle`)
+        }
+        action={
+          <IconButton
+            variant="accent"
+            icon="add"
+            label={t('bookings.bookService')}
+            onPress={openBookingFlow}
+          />
+        }
+      />
+      <FilterChips
+        options={PERIODS.map((value) => ({ value, label: t(`bookings.list.${value}.label`) }))}
+        value={period}
+        onChange={setPeriod}
+      >
+        {(hasSeveralSites || site) && (
+          <FilterChip
+            label={site?.name ?? t('bookings.list.allSites')}
+            selected={site !== undefined}
+            trailingIcon="chevron-down"
+            onPress={() => setOpenSheet('sites')}
+          />
+        )}
+      </FilterChips>
+    </>
+  );
+  const empty = site ? (
+    <EmptyState
+      icon="funnel-outline"
+      title={t('bookings.list.emptyFilterTitle')}
+      message={t(`bookings.list.${period}.emptyFilter`, { site: site.name })}
+    >
+      <Button
+        variant="secondary"
+        label={t('bookings.list.showAllSites')}
+        onPress={() => setSite(undefined)}
+      />
+    </EmptyState>
+  ) : (
+    <EmptyState title={t('bookings.list.emptyTitle')} message={t(`bookings.list.${period}.empty`)}>
+      <Button label={t('bookings.bookService')} onPress={openBookingFlow} />
+    </EmptyState>
+  );
+
+  return (
+    <ListScreen header={header}>
+      <PagedList
+        // A new key starts each list from its top.
+        key={`${period}-${site?.id}`}
+        query={bookings}
+        getKey={(booking) => booking.id}
+        renderItem={(booking) => (
+          <BookingCard
+            booking={booking}
+            onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
+          />
+        )}
+        empty={empty}
+      />
+      {openSheet === 'sites' && (
+        <SiteFilterSheet value={site} onSelect={setSite} onClose={() => setOpenSheet(null)} />
+      )}
+    </ListScreen>
+  );
+}
