@@ -6,6 +6,7 @@ import type { AuthParams } from '@/features/auth/routes';
 import { ContactDetailsScreen } from '@/features/auth/screens/ContactDetailsScreen';
 import { RoleChoiceScreen } from '@/features/auth/screens/RoleChoiceScreen';
 import { SignInScreen } from '@/features/auth/screens/SignInScreen';
+import { PrivacyNoticeScreen } from '@/features/privacy/screens/PrivacyNoticeScreen';
 
 import { navigationTheme } from './navigationTheme';
 
@@ -16,6 +17,7 @@ export function SignInNavigator(): ReactNode {
     <NavigationContainer theme={navigationTheme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="PrivacyNotice" component={PrivacyNoticeScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -8,6 +8,7 @@ import { jobsRoutes } from '@/features/jobs/routes';
 import { learnRoutes } from '@/features/learn/routes';
 import { manageRoutes } from '@/features/manage/routes';
 import { notificationsRoutes } from '@/features/notifications/routes';
+import { privacyRoutes } from '@/features/privacy/routes';
 import { profileRoutes } from '@/features/profile/routes';
 import { providersRoutes } from '@/features/providers/routes';
 import { queueRoutes } from '@/features/queue/routes';
@@ -32,6 +33,7 @@ const FEATURES = [
   notificationsRoutes,
   assistantRoutes,
   billingRoutes,
+  privacyRoutes,
 ];
 
 export function getRoleRoutes(role: Role): Required<FeatureRoutes> {

@@ -66,6 +66,7 @@ export type StackParams = {
 
   EditProfile: undefined;
   PrivacyNotice: undefined;
+  DeleteAccount: undefined;
 };
 
 declare global {

@@ -16,9 +16,9 @@ class WeekTotals(ApiModel):
     """Totals by visit date. `revenue` sums the completed bookings' subtotals, before GST."""
 
     start_date: date
-    booking_count: int = 0
-    completed_count: int = 0
-    revenue: int = 0
+    booking_count: int
+    completed_count: int
+    revenue: int
 
 
 class Overview(ApiModel):

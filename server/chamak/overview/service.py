@@ -65,7 +65,10 @@ async def get_overview(context: Context) -> Overview:
     """Return the last `WEEK_COUNT` weeks, Monday to Sunday, ending with the current one."""
     end_date = get_week_start(context.today) + timedelta(weeks=1)
     start_dates = [end_date - timedelta(weeks=offset) for offset in range(WEEK_COUNT, 0, -1)]
-    weeks = {start_date: WeekTotals(start_date=start_date) for start_date in start_dates}
+    weeks = {
+        start_date: WeekTotals(start_date=start_date, booking_count=0, completed_count=0, revenue=0)
+        for start_date in start_dates
+    }
     statement = SELECT_DAILY_TOTALS.where(Booking.date >= start_dates[0], Booking.date < end_date)
     for day in await context.db.execute(statement):
         week = weeks[get_week_start(day.date)]

@@ -6,6 +6,7 @@ export type SelectableRole = NonNullable<UserUpdate['role']>;
 
 export type AuthParams = {
   SignIn: undefined;
+  PrivacyNotice: undefined;
   RoleChoice: undefined;
   ContactDetails: { role: SelectableRole } | undefined;
 };

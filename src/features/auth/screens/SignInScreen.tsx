@@ -12,6 +12,7 @@ import { SolarPanels } from '@/shared/illustrations/SolarPanels';
 
 import { signIn } from '../account';
 import { LANGUAGE_NAMES, switchLanguage } from '../language';
+import type { AuthScreenProps } from '../routes';
 
 const ILLUSTRATION_HEIGHT_RATIO = 0.36;
 const BENEFITS = [
@@ -40,7 +41,7 @@ function BrandHeader(): ReactNode {
   );
 }
 
-export function SignInScreen(): ReactNode {
+export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const { mutate, isPending, error } = useMutation({ mutationFn: signIn });
@@ -73,6 +74,14 @@ export function SignInScreen(): ReactNode {
             loading={isPending}
             onPress={mutate}
           />
+          <Row wrap gap="xs" justify="center">
+            <Text color="textMuted">{t('privacy.signInPrefix')}</Text>
+            <Button
+              variant="link"
+              label={t('privacy.title')}
+              onPress={() => navigation.navigate('PrivacyNotice')}
+            />
+          </Row>
         </Column>
       </Column>
     </Screen>

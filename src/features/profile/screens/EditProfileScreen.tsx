@@ -4,39 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { updateAccount } from '@/features/auth/account';
 import { ContactFields } from '@/features/auth/components/ContactFields';
 import { useContactForm } from '@/features/auth/hooks/useContactForm';
-import { createSubmitHandler } from '@/lib/forms';
-import { showToast } from '@/lib/toast';
-import type { ScreenProps } from '@/navigation/routes';
-import { BackHeader, Button, Card, ErrorNotice, FormTextField, Screen } from '@/shared/components';
-import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
+import { Card, FormTextField } from '@/shared/components';
+import { FormScreen } from '@/shared/components/FormScreen';
 
-export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactNode {
+export function EditProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const form = useContactForm();
-  const { errors, isDirty, isSubmitting } = form.formState;
-  const discardGuard = useDiscardGuard(isDirty);
-  const submit = createSubmitHandler(form, async (values) => {
-    await updateAccount(values);
-    showToast(t('common.saved'));
-    discardGuard.allowLeaving();
-    navigation.goBack();
-  });
-
   return (
-    <Screen
-      header={<BackHeader title={t('profile.editTitle')} />}
-      footer={
-        <>
-          <ErrorNotice error={errors.root?.message} />
-          <Button
-            requiresConnection
-            label={t('common.save')}
-            loading={isSubmitting}
-            onPress={submit}
-          />
-        </>
-      }
-    >
+    <FormScreen title={t('profile.editTitle')} form={form} onSave={updateAccount}>
       <Card>
         <ContactFields control={form.control} />
         <FormTextField
@@ -47,7 +22,6 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
           autoCapitalize="words"
         />
       </Card>
-      {discardGuard.sheet}
-    </Screen>
+    </FormScreen>
   );
 }

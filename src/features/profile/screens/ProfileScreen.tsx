@@ -8,6 +8,7 @@ import { Avatar, Card, Column, ListRow, Row, Screen, TabHeader, Text } from '@/s
 
 import { LanguageRow } from '../components/LanguageRow';
 import { SignOutRow } from '../components/SignOutRow';
+import { SwitchRoleRow } from '../components/SwitchRoleRow';
 
 function IdentityCard(): ReactNode {
   const { t } = useTranslation();
@@ -51,7 +52,22 @@ export function ProfileScreen(): ReactNode {
         <LanguageRow />
       </Card>
       <Card>
+        <SwitchRoleRow />
+        <ListRow
+          icon="shield-checkmark-outline"
+          title={t('privacy.title')}
+          subtitle={t('privacy.hint')}
+          onPress={() => navigation.navigate('PrivacyNotice')}
+        />
+      </Card>
+      <Card>
         <SignOutRow />
+        <ListRow
+          icon="trash-outline"
+          tone="danger"
+          title={t('privacy.deletion.title')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </Card>
     </Screen>
   );

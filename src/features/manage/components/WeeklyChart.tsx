@@ -1,0 +1,143 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+
+import type { WeekTotals } from '@/api/generated';
+import { addDays, formatDate } from '@/lib/dates';
+import { formatNumber, formatRupees } from '@/lib/format';
+import { colors, sizes, spacing } from '@/lib/theme';
+import {
+  Card,
+  Column,
+  Divider,
+  IconButton,
+  Overline,
+  Row,
+  Text,
+  Touchable,
+} from '@/shared/components';
+
+export type ChartMetric = 'revenue' | 'bookingCount';
+
+const PLOT_HEIGHT = 104;
+const BAR_WIDTH = 22;
+const BAR_RADIUS = 7;
+const MIN_BAR_HEIGHT = 3;
+
+function formatWeek({ startDate }: WeekTotals): string {
+  return `${formatDate(startDate, 'short')} – ${formatDate(addDays(startDate, 6), 'short')}`;
+}
+
+interface WeekBarProps {
+  week: WeekTotals;
+  /** From 0 to 1, relative to the tallest bar. */
+  heightRatio: number;
+  selected: boolean;
+  onPress: () => void;
+}
+
+function WeekBar({ week, heightRatio, selected, onPress }: WeekBarProps): ReactNode {
+  const { t } = useTranslation();
+  const height = Math.max(MIN_BAR_HEIGHT, PLOT_HEIGHT * heightRatio);
+  const label = t('manage.overview.barLabel', {
+    week: formatWeek(week),
+    bookings: formatNumber(week.bookingCount),
+    revenue: formatRupees(week.revenue),
+  });
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      aria-label={label}
+      onPress={onPress}
+      style={styles.bar}
+    >
+      <Svg width={BAR_WIDTH} height={PLOT_HEIGHT}>
+        <Rect
+          y={PLOT_HEIGHT - height}
+          width={BAR_WIDTH}
+          height={height}
+          rx={Math.min(BAR_RADIUS, height / 2)}
+          fill={selected ? colors.accent : colors.fieldOutline}
+        />
+      </Svg>
+      <Text
+        variant="caption"
+        color={selected ? 'accent' : 'textMutedOnDark'}
+        align="center"
+        maxFontSizeMultiplier={1.1}
+      >
+        {`${formatDate(week.startDate, 'day')}\n${formatDate(week.startDate, 'month')}`}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function WeeklyChart({
+  weeks,
+  metric,
+}: {
+  weeks: WeekTotals[];
+  metric: ChartMetric;
+}): ReactNode {
+  const { t } = useTranslation();
+  const lastIndex = weeks.length - 1;
+  const [selectedIndex, setSelectedIndex] = useState(lastIndex);
+  const selectedWeek = weeks[selectedIndex];
+  if (!selectedWeek) return null;
+  const maxValue = Math.max(1, ...weeks.map((week) => week[metric]));
+  const { revenue, bookingCount, completedCount } = selectedWeek;
+
+  return (
+    <Card dark>
+      <Row gap="none" align="flex-start">
+        <Column accessible fill gap="none" aria-live="polite">
+          <Overline
+            dark
+            label={
+              selectedIndex === lastIndex ? t('manage.overview.thisWeek') : formatWeek(selectedWeek)
+            }
+          />
+          <Text variant="title" color="white" numberOfLines={1} adjustsFontSizeToFit>
+            {metric === 'revenue' ? formatRupees(revenue) : formatNumber(bookingCount)}
+          </Text>
+        </Column>
+        <IconButton
+          variant="overlay"
+          icon="chevron-back"
+          label={t('manage.overview.previous')}
+          onPress={() => setSelectedIndex(Math.max(0, selectedIndex - 1))}
+        />
+        <IconButton
+          variant="overlay"
+          icon="chevron-forward"
+          label={t('manage.overview.next')}
+          onPress={() => setSelectedIndex(Math.min(lastIndex, selectedIndex + 1))}
+        />
+      </Row>
+      <Row gap="none" role="radiogroup" aria-label={t('manage.overview.chartLabel')}>
+        {weeks.map((week, index) => (
+          <WeekBar
+            key={week.startDate}
+            week={week}
+            heightRatio={week[metric] / maxValue}
+            selected={index === selectedIndex}
+            onPress={() => setSelectedIndex(index)}
+          />
+        ))}
+      </Row>
+      <Divider dark />
+      <Text variant="detail" color="textMutedOnDark">
+        {t(`manage.overview.captions.${metric}`, {
+          count: completedCount,
+          amount: formatNumber(completedCount),
+        })}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', gap: spacing.sm },
+});

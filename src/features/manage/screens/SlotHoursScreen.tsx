@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { SlotHoursSettings } from '@/api/generated';
+import { formatTimeOfDay } from '@/lib/dates';
+import {
+  Card,
+  Column,
+  FormSelectField,
+  ListRow,
+  Notice,
+  Row,
+  type Option,
+} from '@/shared/components';
+import { FormScreen } from '@/shared/components/FormScreen';
+import { usePublicSettings } from '@/shared/hooks/usePublicSettings';
+
+import { EditorFallback } from '../components/EditorFallback';
+import { useSaveSlotHours } from '../hooks/useBusiness';
+
+const SLOTS = [
+  { slot: 'morning', icon: 'sunny-outline', firstHour: 5, lastHour: 13 },
+  { slot: 'afternoon', icon: 'partly-sunny-outline', firstHour: 12, lastHour: 20 },
+] as const;
+
+function listHalfHourOptions(firstHour: number, lastHour: number): Option<string>[] {
+  return Array.from({ length: (lastHour - firstHour) * 2 + 1 }, (_, index) => {
+    const hour = String(firstHour + Math.floor(index / 2)).padStart(2, '0');
+    const value = `${hour}:${index % 2 ? '30' : '00'}:00`;
+    return { value, label: formatTimeOfDay(value) };
+  });
+}
+
+function SlotHoursForm({ slotHours }: { slotHours: SlotHoursSettings }): ReactNode {
+  const { t } = useTranslation();
+  const form = useForm({ defaultValues: slotHours });
+  const { mutateAsync: saveSlotHours } = useSaveSlotHours();
+  return (
+    <FormScreen title={t('manage.slotHours.title')} form={form} onSave={saveSlotHours}>
+      {SLOTS.map(({ slot, icon, firstHour, lastHour }) => (
+        <Card key={slot}>
+          <ListRow icon={icon} title={t(`common.slots.${slot}`)} />
+          <Row align="flex-start">
+            {([`${slot}Start`, `${slot}End`] as const).map((name) => (
+              <Column key={name} fill>
+                <FormSelectField
+                  control={form.control}
+                  name={name}
+                  label={t(`manage.slotHours.${name}`)}
+                  options={listHalfHourOptions(firstHour, lastHour)}
+                />
+              </Column>
+            ))}
+          </Row>
+        </Card>
+      ))}
+      <Notice tone="info" message={t('manage.slotHours.note')} />
+    </FormScreen>
+  );
+}
+
+export function SlotHoursScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = usePublicSettings();
+  if (!query.data) return <EditorFallback title={t('manage.slotHours.title')} query={query} />;
+  return <SlotHoursForm slotHours={query.data.slotHours} />;
+}

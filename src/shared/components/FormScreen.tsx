@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { createSubmitHandler } from '@/lib/forms';
+import { showToast } from '@/lib/toast';
+import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
+
+import { Button } from './Button';
+import { BackHeader } from './Header';
+import { ErrorNotice } from './Notice';
+import { Screen } from './Screen';
+
+interface FormScreenProps<Input extends FieldValues, Output> {
+  title: string;
+  form: UseFormReturn<Input, unknown, Output>;
+  onSave: (values: Output) => Promise<unknown>;
+  children: ReactNode;
+}
+
+/** An editor with a Save button. It goes back after a save, and asks before discarding input. */
+export function FormScreen<Input extends FieldValues, Output>({
+  title,
+  form,
+  onSave,
+  children,
+}: FormScreenProps<Input, Output>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
+  const discardGuard = useDiscardGuard(isDirty);
+  const submit = createSubmitHandler(form, async (values) => {
+    await onSave(values);
+    showToast(t('common.saved'));
+    discardGuard.allowLeaving();
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      header={<BackHeader title={title} />}
+      footer={
+        <>
+          <ErrorNotice error={errors.root?.message} />
+          <Button
+            requiresConnection
+            label={t('common.save')}
+            loading={isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      {children}
+      {discardGuard.sheet}
+    </Screen>
+  );
+}
