@@ -7,12 +7,15 @@ from chamak.catalogue.router import router as catalogue_router
 from chamak.content.router import router as content_router
 from chamak.deletion.router import router as deletion_router
 from chamak.dispatch.router import router as dispatch_router
+from chamak.documents.router import router as documents_router
 from chamak.health import router as health_router
 from chamak.home.router import router as home_router
+from chamak.invoices.router import router as invoices_router
 from chamak.jobs.router import router as jobs_router
 from chamak.live.router import router as live_router
 from chamak.notifications.router import router as notifications_router
 from chamak.overview.router import router as overview_router
+from chamak.payments.router import router as payments_router
 from chamak.providers.router import router as providers_router
 from chamak.reminders.router import router as reminders_router
 from chamak.reports.router import router as reports_router
@@ -28,12 +31,15 @@ ROUTERS = [
     content_router,
     deletion_router,
     dispatch_router,
+    documents_router,
     health_router,
     home_router,
+    invoices_router,
     jobs_router,
-    overview_router,
     live_router,
     notifications_router,
+    overview_router,
+    payments_router,
     providers_router,
     reminders_router,
     reports_router,

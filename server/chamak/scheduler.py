@@ -11,6 +11,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from chamak.deletion.jobs import purge_due_accounts
 from chamak.emails.jobs import send_queued_emails
+from chamak.invoices.jobs import issue_pending_invoices
 from chamak.reminders.jobs import send_reminder_pushes
 from chamak.runtime import Runtime
 from chamak.uploads.jobs import delete_unattached_uploads
@@ -19,6 +20,7 @@ JOB_INTERVALS: dict[Callable[[Runtime], Awaitable[None]], timedelta] = {
     delete_unattached_uploads: timedelta(hours=6),
     send_queued_emails: timedelta(seconds=15),
     send_reminder_pushes: timedelta(minutes=1),
+    issue_pending_invoices: timedelta(minutes=1),
     purge_due_accounts: timedelta(hours=1),
 }
 

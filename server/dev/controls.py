@@ -31,7 +31,7 @@ async def list_sent_emails(request: Request) -> list[dict[str, str | None]]:
             "address": email.address,
             "subject": email.subject,
             "body": email.body,
-            "attachment": email.attachment.filename if email.attachment else None,
+            "attachments": [attachment.name for attachment in email.attachments],
         }
         for email in reversed(get_fake_adapters(request).mailer.sent_emails)
     ]

@@ -8,6 +8,7 @@ from chamak.business.schemas import (
     SlotHoursSettings,
 )
 from chamak.context import AsAdmin, AsAnyone
+from chamak.invoices.issuing import issue_pending_batch
 
 router = APIRouter(tags=["business"])
 
@@ -25,6 +26,7 @@ async def get_business(context: AsAdmin) -> BusinessLookup:
 @router.put("/admin/business")
 async def save_business(context: AsAdmin, body: BusinessDetails) -> BusinessDetails:
     await service.save_business(context, body)
+    await issue_pending_batch(context)
     return body
 
 

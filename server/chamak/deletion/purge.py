@@ -12,6 +12,8 @@ from chamak.accounts.models import User
 from chamak.bookings.models import Booking, BookingEvent
 from chamak.bookings.queries import select_has_active_booking
 from chamak.context import Context
+from chamak.invoices.models import Invoice
+from chamak.payments.models import Payment
 from chamak.providers.models import ProviderProfile
 from chamak.reminders.models import Reminder
 from chamak.reports.models import Rating, Report
@@ -64,6 +66,16 @@ async def purge_bookings(context: Context, user_id: UUID) -> None:
     )
     for condition in (BookingEvent.booking_id.in_(booking_ids), BookingEvent.actor_id == user_id):
         await context.db.execute(update(BookingEvent).where(condition).values(reason=None))
+    await context.db.execute(
+        update(Invoice)
+        .where(Invoice.booking_id.in_(booking_ids))
+        .values(recipient_name=None, recipient_address=None, recipient_gstin=None)
+    )
+    await context.db.execute(
+        update(Payment)
+        .where(Payment.booking_id.in_(booking_ids))
+        .values(transaction_reference=None)
+    )
     await context.db.execute(delete(Report).where(Report.booking_id.in_(booking_ids)))
     await context.db.execute(
         update(Rating).where(Rating.booking_id.in_(booking_ids)).values(comment=None)

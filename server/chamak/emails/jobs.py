@@ -11,7 +11,7 @@ from chamak.business.service import find_business
 from chamak.context import Context, open_context
 from chamak.core.messages import Language, translate_message
 from chamak.core.templates import render_template
-from chamak.emails.attachments import ATTACHMENT_RENDERERS
+from chamak.emails.attachments import render_attachments
 from chamak.emails.mailer import Email, Mailer
 from chamak.emails.models import EmailType, QueuedEmail
 from chamak.runtime import Runtime
@@ -44,12 +44,11 @@ async def send_queued_email(context: Context, mailer: Mailer, queued: QueuedEmai
         return
     address, language = recipient
     subject, body = render_template(f"email_{queued.type}", language, queued.params)
-    render_attachment = ATTACHMENT_RENDERERS.get(queued.type)
-    attachment = None
-    if render_attachment and queued.subject_id:
-        attachment = await render_attachment(replace(context, language=language), queued.subject_id)
+    attachments = await render_attachments(
+        replace(context, language=language), queued.type, queued.subject_id
+    )
     signature = translate_message("email_signature", language)
-    await mailer.send_email(Email(address, subject, f"{body}\n\n{signature}\n", attachment))
+    await mailer.send_email(Email(address, subject, f"{body}\n\n{signature}\n", attachments))
 
 
 async def attempt_next_email(context: Context, mailer: Mailer) -> bool:

@@ -1,5 +1,6 @@
 """Sends email through the operator's SMTP server."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from io import BytesIO
 from typing import Protocol
@@ -9,15 +10,9 @@ from pydantic import NameEmail
 from starlette.datastructures import Headers, UploadFile
 
 from chamak.core.settings import Settings
+from chamak.documents.responses import PDF_MEDIA_TYPE, PdfFile
 
 SMTP_TIMEOUT_SECONDS = 20
-
-
-@dataclass(frozen=True)
-class Attachment:
-    filename: str
-    content: bytes
-    media_type: str = "application/pdf"
 
 
 @dataclass(frozen=True)
@@ -25,16 +20,16 @@ class Email:
     address: str
     subject: str
     body: str
-    attachment: Attachment | None = None
+    attachments: Sequence[PdfFile] = ()
 
 
 class Mailer(Protocol):
     async def send_email(self, email: Email) -> None: ...
 
 
-def build_upload_file(attachment: Attachment) -> UploadFile:
-    headers = Headers({"content-type": attachment.media_type})
-    return UploadFile(BytesIO(attachment.content), filename=attachment.filename, headers=headers)
+def build_upload_file(attachment: PdfFile) -> UploadFile:
+    headers = Headers({"content-type": PDF_MEDIA_TYPE})
+    return UploadFile(BytesIO(attachment.content), filename=attachment.name, headers=headers)
 
 
 class SmtpMailer:
@@ -61,7 +56,7 @@ class SmtpMailer:
             subject=email.subject,
             body=email.body,
             subtype=MessageType.plain,
-            attachments=[build_upload_file(email.attachment)] if email.attachment else [],
+            attachments=[build_upload_file(attachment) for attachment in email.attachments],
             headers={"Auto-Submitted": "auto-generated"},
         )
         await self.client.send_message(message)

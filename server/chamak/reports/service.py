@@ -6,6 +6,8 @@ from chamak.bookings.models import Booking, BookingEventType, BookingStatus
 from chamak.bookings.transitions import apply_transition, check_transition, lock_booking
 from chamak.context import UserContext
 from chamak.core.errors import ConflictError, InvalidInputError
+from chamak.invoices.issuing import create_invoice
+from chamak.payments.service import create_unpaid_payment
 from chamak.providers.models import ProviderProfile
 from chamak.reminders.service import record_site_service
 from chamak.reports.models import Rating, Report
@@ -76,6 +78,8 @@ async def submit_report(context: UserContext, booking_id: UUID, body: ReportCrea
         .values(completed_job_count=ProviderProfile.completed_job_count + 1)
     )
     await apply_transition(context, booking, BookingEventType.COMPLETED)
+    create_unpaid_payment(context, booking)
+    await create_invoice(context, booking)
 
 
 async def rate_booking(context: UserContext, booking_id: UUID, body: RatingCreate) -> None:

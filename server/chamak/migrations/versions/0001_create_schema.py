@@ -70,6 +70,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_business")),
     )
     op.create_table(
+        "invoice_counters",
+        sa.Column("financial_year", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("last_sequence_number", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("financial_year", name=op.f("pk_invoice_counters")),
+    )
+    op.create_table(
         "services",
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("name_hi", sa.Text(), nullable=True),
@@ -844,6 +850,112 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_booking_events_booking_id"), "booking_events", ["booking_id"], unique=False
+    )
+    op.create_table(
+        "invoices",
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("recipient_name", sa.Text(), nullable=True),
+        sa.Column("recipient_address", sa.Text(), nullable=True),
+        sa.Column("recipient_gstin", sa.Text(), nullable=True),
+        sa.Column("issued_on", sa.Date(), nullable=True),
+        sa.Column("financial_year", sa.Integer(), nullable=True),
+        sa.Column("sequence_number", sa.Integer(), nullable=True),
+        sa.Column("supplier_name", sa.Text(), nullable=True),
+        sa.Column("supplier_address", sa.Text(), nullable=True),
+        sa.Column(
+            "supplier_state",
+            sa.Enum(
+                "Andaman and Nicobar Islands",
+                "Andhra Pradesh",
+                "Arunachal Pradesh",
+                "Assam",
+                "Bihar",
+                "Chandigarh",
+                "Chhattisgarh",
+                "Dadra and Nagar Haveli and Daman and Diu",
+                "Delhi",
+                "Goa",
+                "Gujarat",
+                "Haryana",
+                "Himachal Pradesh",
+                "Jammu and Kashmir",
+                "Jharkhand",
+                "Karnataka",
+                "Kerala",
+                "Ladakh",
+                "Lakshadweep",
+                "Madhya Pradesh",
+                "Maharashtra",
+                "Manipur",
+                "Meghalaya",
+                "Mizoram",
+                "Nagaland",
+                "Odisha",
+                "Puducherry",
+                "Punjab",
+                "Rajasthan",
+                "Sikkim",
+                "Tamil Nadu",
+                "Telangana",
+                "Tripura",
+                "Uttar Pradesh",
+                "Uttarakhand",
+                "West Bengal",
+                name="state",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=True,
+        ),
+        sa.Column("supplier_gstin", sa.Text(), nullable=True),
+        sa.Column("signatory", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_invoices_booking_id")
+        ),
+        sa.PrimaryKeyConstraint("booking_id", name=op.f("pk_invoices")),
+        sa.UniqueConstraint(
+            "financial_year",
+            "sequence_number",
+            name=op.f("uq_invoices_financial_year_sequence_number"),
+        ),
+    )
+    op.create_index(op.f("ix_invoices_issued_on"), "invoices", ["issued_on"], unique=False)
+    op.create_index(
+        "ix_invoices_pending",
+        "invoices",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("issued_on IS NULL"),
+    )
+    op.create_table(
+        "payments",
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("due_since", sa.Date(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "cash", "upi", "bank_transfer", name="paymentmethod", native_enum=False, length=64
+            ),
+            nullable=True,
+        ),
+        sa.Column("paid_on", sa.Date(), nullable=True),
+        sa.Column("transaction_reference", sa.Text(), nullable=True),
+        sa.Column("recorded_by_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_payments_booking_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["recorded_by_id"], ["users.id"], name=op.f("fk_payments_recorded_by_id")
+        ),
+        sa.PrimaryKeyConstraint("booking_id", name=op.f("pk_payments")),
+    )
+    op.create_index(
+        "ix_payments_unpaid",
+        "payments",
+        ["due_since", "booking_id"],
+        unique=False,
+        postgresql_where=sa.text("method IS NULL"),
     )
     op.create_table(
         "ratings",
