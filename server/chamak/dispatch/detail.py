@@ -5,13 +5,13 @@ from uuid import UUID
 from sqlalchemy import case, select
 
 from chamak.accounts.models import User
-from chamak.bookings.detail import get_booking_detail
+from chamak.bookings.detail import get_booking_detail, get_visible_reason
 from chamak.bookings.listing import IS_CUSTOMER_VISIBLE, IS_PROVIDER_VISIBLE, Customer, Provider
 from chamak.bookings.models import Booking, BookingEvent
 from chamak.context import UserContext
 from chamak.dispatch.escalations import get_escalations
 from chamak.dispatch.queue import HAS_COVERAGE
-from chamak.dispatch.schemas import AdminBookingDetail
+from chamak.dispatch.schemas import AdminBookingDetail, HistoryEvent
 from chamak.providers.models import ProviderProfile
 
 SELECT_ADMIN_FIELDS = (
@@ -27,11 +27,7 @@ SELECT_ADMIN_FIELDS = (
 
 SELECT_HISTORY = (
     select(
-        BookingEvent.id,
-        BookingEvent.type,
-        BookingEvent.actor_role,
-        BookingEvent.reason,
-        BookingEvent.created_at,
+        BookingEvent,
         case((User.deletion_requested_at.is_(None), User.name)).label("actor_name"),
         case((IS_PROVIDER_VISIBLE, ProviderProfile.business_name)).label("provider_name"),
     )
@@ -42,13 +38,29 @@ SELECT_HISTORY = (
 )
 
 
+async def list_history(context: UserContext, booking_id: UUID) -> list[HistoryEvent]:
+    rows = await context.db.execute(SELECT_HISTORY.where(BookingEvent.booking_id == booking_id))
+    return [
+        HistoryEvent(
+            id=event.id,
+            type=event.type,
+            actor_role=event.actor_role,
+            actor_name=actor_name,
+            provider_name=provider_name,
+            reason=get_visible_reason(context, event),
+            created_at=event.created_at,
+        )
+        for event, actor_name, provider_name in rows
+    ]
+
+
 async def get_admin_booking(context: UserContext, booking_id: UUID) -> AdminBookingDetail:
     detail = await get_booking_detail(context, booking_id)
     fields = await context.db.execute(SELECT_ADMIN_FIELDS.where(Booking.id == booking_id))
-    history = await context.db.execute(SELECT_HISTORY.where(BookingEvent.booking_id == booking_id))
+    history = await list_history(context, booking_id)
     escalations = await get_escalations(context, [booking_id])
     return AdminBookingDetail.model_validate(
         dict(detail)
         | fields.one()._asdict()
-        | {"escalations": escalations[booking_id], "history": history.all()}
+        | {"escalations": escalations[booking_id], "history": history}
     )

@@ -1,0 +1,9 @@
+import type { ProviderListItem, ProviderStatus } from '@/api/generated';
+
+/** `changed` is a verified provider whose new name or ID document awaits review. */
+export type ReviewState = ProviderStatus | 'changed';
+
+export function getReviewState(provider: ProviderListItem): ReviewState {
+  const hasChanges = provider.pendingBusinessName || provider.pendingIdDocumentId;
+  return hasChanges ? 'changed' : provider.status;
+}

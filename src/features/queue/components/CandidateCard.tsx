@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { ProviderCandidate } from '@/api/generated';
+import { VerifiedBadge } from '@/features/bookings/components/VerifiedBadge';
+import { RatingLine } from '@/features/providers/components/RatingLine';
+import { colors } from '@/lib/theme';
+import { Avatar, Chip, ChoiceCard, Column, Row, Text } from '@/shared/components';
+
+const BUSY_JOB_COUNT = 2;
+
+/** A choice on a sheet, which has the same colour as a card, needs an outline. */
+export function SheetChoice(props: {
+  selected: boolean;
+  onPress: () => void;
+  children: ReactNode;
+}): ReactNode {
+  return <ChoiceCard {...props} style={[styles.choice, !props.selected && styles.outline]} />;
+}
+
+function LoadChip({ candidate }: { candidate: ProviderCandidate }): ReactNode {
+  const { t } = useTranslation();
+  const count = candidate.slotJobCount;
+  if (candidate.hasDeclined) return <Chip tone="danger" label={t('queue.assign.declined')} />;
+  return (
+    <Chip
+      tone={count < BUSY_JOB_COUNT ? 'success' : 'warning'}
+      label={count === 0 ? t('queue.assign.free') : t('providers.jobCount', { count })}
+    />
+  );
+}
+
+interface CandidateCardProps {
+  candidate: ProviderCandidate;
+  detail: string;
+  selected: boolean;
+  onPress: () => void;
+}
+
+export function CandidateCard({ candidate, detail, ...choice }: CandidateCardProps): ReactNode {
+  return (
+    <SheetChoice {...choice}>
+      <Avatar name={candidate.businessName} tone="tint" />
+      <Column fill gap="none">
+        <Row gap="xs">
+          <Text variant="bodyStrong" style={styles.name}>
+            {candidate.businessName}
+          </Text>
+          <VerifiedBadge />
+        </Row>
+        <RatingLine rating={candidate.averageRating} detail={detail} />
+      </Column>
+      <LoadChip candidate={candidate} />
+    </SheetChoice>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: { flexDirection: 'row', alignItems: 'center', boxShadow: [] },
+  outline: { borderColor: colors.divider },
+  name: { flexShrink: 1 },
+});
