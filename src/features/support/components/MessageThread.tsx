@@ -1,0 +1,109 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, FlatList, ScrollView, StyleSheet, View } from 'react-native';
+
+import { formatRelativeDate, toBusinessDate } from '@/lib/dates';
+import type { PagedQuery } from '@/lib/queries';
+import { colors, sizes, spacing } from '@/lib/theme';
+import { Column, QueryFallback, RefreshFailure, SkeletonBlock, Text } from '@/shared/components';
+
+interface ThreadMessage {
+  id: string;
+  createdAt: string;
+}
+
+interface MessageThreadProps<Message> {
+  /** Its messages are sorted newest first. */
+  query: PagedQuery<Message>;
+  renderMessage: (message: Message) => ReactNode;
+  /** Above the oldest message. */
+  start?: ReactNode;
+  /** Below the newest message. */
+  end?: ReactNode;
+  empty?: ReactElement;
+}
+
+function ThreadSkeleton(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column accessible role="progressbar" aria-label={t('common.loading')}>
+      <View style={styles.ownSkeleton}>
+        <SkeletonBlock width="65%" height={46} />
+      </View>
+      <SkeletonBlock width="80%" height={120} />
+      <View style={styles.ownSkeleton}>
+        <SkeletonBlock width="50%" height={46} />
+      </View>
+    </Column>
+  );
+}
+
+/** The messages of a ticket or of the assistant chat, under a heading for each day. */
+export function MessageThread<Message extends ThreadMessage>({
+  query,
+  ...props
+}: MessageThreadProps<Message>): ReactNode {
+  const { t } = useTranslation();
+  const messages = query.data ?? [];
+
+  if (messages.length === 0 && !props.end) {
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {query.data ? props.empty : <QueryFallback query={query} skeleton={<ThreadSkeleton />} />}
+      </ScrollView>
+    );
+  }
+
+  const renderRow = (message: Message, olderMessage: Message | undefined): ReactElement => {
+    const date = toBusinessDate(message.createdAt);
+    const startsDay = !olderMessage || toBusinessDate(olderMessage.createdAt) !== date;
+    return (
+      <Column>
+        {startsDay && (
+          <Text variant="detail" color="textMuted" align="center">
+            {formatRelativeDate(date)}
+          </Text>
+        )}
+        {props.renderMessage(message)}
+      </Column>
+    );
+  };
+  const fetchOlderMessages = (): void => {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  };
+
+  // An inverted list keeps the newest message in view when the keyboard opens. FlashList has none.
+  return (
+    <FlatList
+      inverted
+      tabIndex={0}
+      data={messages}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => renderRow(item, messages[index + 1])}
+      ListHeaderComponent={
+        <Column>
+          {props.end}
+          <RefreshFailure query={query} />
+        </Column>
+      }
+      ListFooterComponent={
+        <Column>
+          {query.isFetchingNextPage && (
+            <ActivityIndicator aria-label={t('common.loading')} color={colors.accentText} />
+          )}
+          {!query.hasNextPage && props.start}
+        </Column>
+      }
+      onEndReached={fetchOlderMessages}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, styles.invertedContent]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: sizes.gutter, paddingVertical: spacing.xs },
+  // Starts a short thread at the top of the screen.
+  invertedContent: { flexGrow: 1, justifyContent: 'flex-end' },
+  ownSkeleton: { alignItems: 'flex-end' },
+});
