@@ -11,6 +11,11 @@ from chamak.bookings.models import Booking, BookingEvent
 from chamak.context import UserContext
 from chamak.core.errors import InvalidInputError, NotFoundError
 from chamak.core.idempotency import compute_request_digest, find_retried_id
+from chamak.emails.models import EmailType
+from chamak.emails.queue import queue_email
+from chamak.live.events import publish_change
+from chamak.notifications.models import NotificationType
+from chamak.notifications.service import create_notification, notify_admins
 from chamak.tickets.models import Ticket, TicketMessage, TicketSender, TicketStatus
 from chamak.tickets.queries import build_ticket_condition
 from chamak.tickets.schemas import TicketCreate, TicketMessageCreate
@@ -68,6 +73,21 @@ def set_status(context: UserContext, ticket: Ticket, status: TicketStatus) -> No
         ticket.status_changed_at = context.now
 
 
+async def publish_ticket_change(context: UserContext, ticket: Ticket) -> None:
+    await publish_change(context, ["tickets"], user_ids=[ticket.user_id], to_admins=True)
+
+
+async def notify_of_reply(context: UserContext, ticket: Ticket, message: str) -> None:
+    reply_type, subject = NotificationType.TICKET_REPLY, ticket.subject
+    if context.role is not Role.ADMIN:
+        await notify_admins(context, reply_type, ticket.id, subject=subject)
+        return
+    await create_notification(context, ticket.user_id, reply_type, ticket.id, subject=subject)
+    await queue_email(
+        context, ticket.user_id, EmailType.TICKET_REPLY, ticket.id, subject=subject, message=message
+    )
+
+
 async def append_message(
     context: UserContext, ticket: Ticket, body: TicketMessageCreate, message_id: UUID
 ) -> None:
@@ -96,6 +116,7 @@ async def append_message(
     ticket.last_message_preview = build_preview(body.message)
     ticket.is_unread_by_user = is_support
     ticket.is_unread_by_support = not is_support
+    await publish_ticket_change(context, ticket)
 
 
 async def create_ticket(context: UserContext, body: TicketCreate) -> UUID:
@@ -120,6 +141,7 @@ async def create_ticket(context: UserContext, body: TicketCreate) -> UUID:
     if body.chat_message_id:
         await copy_chat(context, ticket, body.chat_message_id)
     await append_message(context, ticket, body, uuid4())
+    await notify_admins(context, NotificationType.TICKET_CREATED, ticket.id, subject=ticket.subject)
     return ticket.id
 
 
@@ -128,6 +150,7 @@ async def create_reply(context: UserContext, ticket: Ticket, body: TicketMessage
         return retried_id
     message_id = body.id or uuid4()
     await append_message(context, ticket, body, message_id)
+    await notify_of_reply(context, ticket, body.message)
     return message_id
 
 
@@ -141,3 +164,4 @@ async def mark_ticket_read(context: UserContext, ticket: Ticket) -> None:
 async def close_ticket(context: UserContext, ticket: Ticket) -> None:
     set_status(context, ticket, TicketStatus.CLOSED)
     ticket.is_unread_by_support = False
+    await publish_ticket_change(context, ticket)

@@ -7,6 +7,7 @@ from dev.app import create_dev_app
 from dev.fakes import FakeAdapters
 from dev.sample_data.accounts import create_sample_accounts
 from dev.sample_data.bookings import create_sample_bookings
+from dev.sample_data.tickets import create_sample_tickets
 
 
 def load_sample_data(settings: Settings) -> None:
@@ -14,3 +15,4 @@ def load_sample_data(settings: Settings) -> None:
     with TestClient(create_dev_app(settings, adapters)) as client:
         sample = create_sample_accounts(client, adapters.clock)
         create_sample_bookings(sample)
+        create_sample_tickets(sample)

@@ -10,3 +10,5 @@ export const ticketSchema = z.object({
   message: createRequiredTextSchema(MAX_MESSAGE_LENGTH),
   bookingId: z.nullable(z.string()),
 });
+
+export type TicketValues = z.infer<typeof ticketSchema>;

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SupportRow } from '@/features/support/components/SupportRow';
 import { formatPhone, joinParts } from '@/lib/format';
 import { useSession } from '@/lib/SessionContext';
 import { Avatar, Card, Column, ListRow, Row, Screen, TabHeader, Text } from '@/shared/components';
@@ -39,6 +40,7 @@ function IdentityCard(): ReactNode {
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { role } = useSession();
   return (
     <Screen header={<TabHeader title={t('profile.title')} />}>
       <IdentityCard />
@@ -50,6 +52,7 @@ export function ProfileScreen(): ReactNode {
           onPress={() => navigation.navigate('EditProfile')}
         />
         <LanguageRow />
+        {role === 'provider' && <SupportRow />}
       </Card>
       <Card>
         <SwitchRoleRow />

@@ -42,7 +42,11 @@ export function SentPhotos({ uploadIds }: { uploadIds: string[] }): ReactNode {
   return (
     <Row wrap gap="sm">
       {photos.map((photo, index) => (
-        <Touchable key={photo.uploadId} aria-label={photo.label} onPress={() => setOpenIndex(index)}>
+        <Touchable
+          key={photo.uploadId}
+          aria-label={photo.label}
+          onPress={() => setOpenIndex(index)}
+        >
           <UploadImage {...photo} size="thumbnail" style={styles.sentPhoto} />
         </Touchable>
       ))}

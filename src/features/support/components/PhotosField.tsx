@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Column, Field, PhotoSourceSheet } from '@/shared/components';
 
-import { MAX_PHOTO_COUNT, type PhotoAttachments } from '../hooks/usePhotoAttachments';
 import { DraftPhotos } from './AttachedPhotos';
+import { MAX_PHOTO_COUNT, type PhotoAttachments } from '../hooks/usePhotoAttachments';
 
 export function PhotosField({ attachments }: { attachments: PhotoAttachments }): ReactNode {
   const { t } = useTranslation();

@@ -4,18 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { formatPhone } from '@/lib/format';
 import { callPhone } from '@/lib/links';
-import {
-  Button,
-  Card,
-  EmptyState,
-  ListRow,
-  PagedList,
-  SectionHeader,
-} from '@/shared/components';
+import { Button, Card, EmptyState, ListRow, PagedList, SectionHeader } from '@/shared/components';
 import { usePublicSettings } from '@/shared/hooks/usePublicSettings';
 
-import { useTickets } from '../hooks/useTickets';
 import { TicketCard } from './TicketCard';
+import { useTickets } from '../hooks/useTickets';
 
 function ContactCard(): ReactNode {
   const { t } = useTranslation();

@@ -7,11 +7,11 @@ import { joinParts } from '@/lib/format';
 import { useSession } from '@/lib/SessionContext';
 import { Notice, Text } from '@/shared/components';
 
-import { useTicketMessages } from '../hooks/useTickets';
 import { SentPhotos } from './AttachedPhotos';
 import { MessageBubble } from './MessageBubble';
 import { MessageThread } from './MessageThread';
 import { TicketSummary } from './TicketSummary';
+import { useTicketMessages } from '../hooks/useTickets';
 
 function TicketMessage({ message }: { message: TicketMessageResponse }): ReactNode {
   const { t } = useTranslation();

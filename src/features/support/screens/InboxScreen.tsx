@@ -20,7 +20,10 @@ export function InboxScreen(): ReactNode {
     <ListScreen
       header={
         <>
-          <TabHeader title={t('support.inbox.title')} subtitle={t(`support.inbox.order.${status}`)} />
+          <TabHeader
+            title={t('support.inbox.title')}
+            subtitle={t(`support.inbox.order.${status}`)}
+          />
           <FilterChips options={options} value={status} onChange={setStatus} />
         </>
       }

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -22,13 +22,13 @@ import { BookingField } from '../components/BookingField';
 import { PhotosField } from '../components/PhotosField';
 import { usePhotoAttachments } from '../hooks/usePhotoAttachments';
 import { useCreateTicket } from '../hooks/useTickets';
-import { MAX_SUBJECT_LENGTH, ticketSchema } from '../ticketSchema';
+import { MAX_SUBJECT_LENGTH, ticketSchema, type TicketValues } from '../ticketSchema';
 
 export function NewTicketScreen({ navigation, route }: ScreenProps<'NewTicket'>): ReactNode {
   const { t } = useTranslation();
   const { subject = '', message = '', bookingId = null, chatMessageId } = route.params ?? {};
-  const form = useForm({
-    resolver: zodResolver(ticketSchema),
+  const form = useForm<TicketValues>({
+    resolver: standardSchemaResolver(ticketSchema),
     defaultValues: { subject: subject.slice(0, MAX_SUBJECT_LENGTH), message, bookingId },
   });
   const { errors, isDirty, isSubmitting } = form.formState;
