@@ -1,6 +1,7 @@
 import { createAccount, createSite } from '../support/api';
-import { pressControl } from '../support/app';
+import { chooseFile, pressControl } from '../support/app';
 import { DATA_VARIANTS, defineScreenshots, FORM_VARIANTS } from '../support/screenshots';
+import { buildSitesFile } from '../support/siteImport';
 
 const HOMEOWNER = 'customer@example.com';
 const ORGANISATION = 'schools@example.com';
@@ -89,3 +90,29 @@ defineScreenshots('site-editor-location-denied', {
     await page.getByText(t('common.openSettings')).scrollIntoViewIfNeeded();
   },
 });
+
+function defineImportScreenshots(name, file, expectedKey, variants) {
+  defineScreenshots(name, {
+    account: HOMEOWNER,
+    path: '/sites/import',
+    arrange: async (page, t) => {
+      await chooseFile(page, t('sites.import.choose'), file);
+      await (expectedKey ? page.getByText(t(expectedKey)) : page.getByRole('alert')).waitFor();
+    },
+    variants,
+  });
+}
+
+defineScreenshots('site-import', { account: HOMEOWNER, path: '/sites/import', variants: FORM_VARIANTS });
+
+defineImportScreenshots(
+  'site-import-preview',
+  buildSitesFile(60, [
+    'Hostel,Dormitory,12,22,RCC,4 Hill Road,56001',
+    'Home rooftop,Residential,5.5,10,RCC,"12 Lake Road, Bengaluru",560001',
+  ]),
+  'sites.import.notSaved',
+  [...FORM_VARIANTS, 'tall'],
+);
+
+defineImportScreenshots('site-import-refused', buildSitesFile(0));

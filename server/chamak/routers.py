@@ -19,6 +19,7 @@ from chamak.payments.router import router as payments_router
 from chamak.providers.router import router as providers_router
 from chamak.reminders.router import router as reminders_router
 from chamak.reports.router import router as reports_router
+from chamak.site_import.router import router as site_import_router
 from chamak.sites.router import router as sites_router
 from chamak.tickets.router import router as tickets_router
 from chamak.uploads.router import router as uploads_router
@@ -43,6 +44,7 @@ ROUTERS = [
     providers_router,
     reminders_router,
     reports_router,
+    site_import_router,
     sites_router,
     tickets_router,
     uploads_router,

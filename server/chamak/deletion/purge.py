@@ -43,6 +43,7 @@ async def purge_sites(context: Context, user_id: UUID) -> None:
             access_notes=None,
             billing_name=None,
             gstin=None,
+            import_key=None,
             request_digest=None,
         )
     )

@@ -53,6 +53,8 @@ class Site(ClientCreated, Base):
     last_serviced_at: Mapped[date | None]
     # Whether the report of the latest visit lists issues.
     has_issues: Mapped[bool] = mapped_column(server_default=false())
+    # Identifies the spreadsheet row of an imported site, also after the site is edited.
+    import_key: Mapped[bytes | None]
     created_at: Mapped[datetime]
     # A deleted site keeps its row, because past bookings reference it.
     deleted_at: Mapped[datetime | None]

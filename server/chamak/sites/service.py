@@ -37,8 +37,8 @@ def resolve_state(state: State | None, pincode: str) -> State:
     return resolved_state
 
 
-def check_gps_point(site: Site) -> None:
-    if (site.lat is None) != (site.lng is None):
+def check_gps_point(lat: float | None, lng: float | None) -> None:
+    if (lat is None) != (lng is None):
         raise InvalidInputError("gps_point_incomplete", field="lat")
 
 
@@ -53,7 +53,7 @@ async def create_site(context: UserContext, body: SiteCreate) -> Site:
         state=resolve_state(body.state, body.pincode),
         created_at=context.now,
     )
-    check_gps_point(site)
+    check_gps_point(site.lat, site.lng)
     context.db.add(site)
     return site
 
@@ -79,7 +79,7 @@ async def update_site(context: UserContext, site_id: UUID, body: SiteUpdate) -> 
         value = getattr(body, name)
         if value is not None or name in OptionalSiteFields.model_fields:
             setattr(site, name, value)
-    check_gps_point(site)
+    check_gps_point(site.lat, site.lng)
     await context.db.execute(
         update(Booking).where(Booking.site_id == site.id, IS_ACTIVE).values(copy_site_fields(site))
     )

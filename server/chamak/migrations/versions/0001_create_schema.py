@@ -403,6 +403,7 @@ def upgrade() -> None:
         sa.Column("cleaning_interval_days", sa.Integer(), nullable=False),
         sa.Column("last_serviced_at", sa.Date(), nullable=True),
         sa.Column("has_issues", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("import_key", sa.LargeBinary(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("id", sa.Uuid(), nullable=False),

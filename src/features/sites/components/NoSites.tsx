@@ -15,6 +15,7 @@ export function NoSites(): ReactNode {
         label={t('sites.add')}
         onPress={() => navigation.navigate('SiteEditor')}
       />
+<Button variant="link" label={t('sites.import.open')} onPress={() => navigation.navigate('SiteImport')} />
     </EmptyState>
   );
 }

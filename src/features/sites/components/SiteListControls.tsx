@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,6 +20,7 @@ interface SiteListControlsProps {
 
 export function SiteListControls({ criteria, onChange }: SiteListControlsProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [isSortOpen, setIsSortOpen] = useState(false);
   const filterOptions = [undefined, ...Object.values(SiteFilter)].map((value) => ({
     value,
@@ -43,6 +45,7 @@ export function SiteListControls({ criteria, onChange }: SiteListControlsProps):
           label={t('sites.sort.current', { order: t(`sites.sort.${criteria.sort}`) })}
           onPress={() => setIsSortOpen(true)}
         />
+<Button variant="link" icon="document-text-outline" label={t('sites.import.openShort')} onPress={() => navigation.navigate('SiteImport')} />
       </Row>
       {isSortOpen && (
         <OptionSheet

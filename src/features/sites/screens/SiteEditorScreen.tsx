@@ -1,5 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -53,6 +53,7 @@ function SiteEditor({ site }: { site?: SiteResponse }): ReactNode {
       <SystemFields form={form} />
       <AddressFields form={form} />
       <OptionalFields form={form} isNewSite={!site} />
+      {!site && !isDirty && <Button variant="link" label={t('sites.import.open')} onPress={() => navigation.dispatch(StackActions.replace('SiteImport'))} />}
       {discardGuard.sheet}
     </Screen>
   );
