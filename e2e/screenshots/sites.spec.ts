@@ -103,7 +103,11 @@ function defineImportScreenshots(name, file, expectedKey, variants) {
   });
 }
 
-defineScreenshots('site-import', { account: HOMEOWNER, path: '/sites/import', variants: FORM_VARIANTS });
+defineScreenshots('site-import', {
+  account: HOMEOWNER,
+  path: '/sites/import',
+  variants: FORM_VARIANTS,
+});
 
 defineImportScreenshots(
   'site-import-preview',

@@ -26,7 +26,9 @@ def list_readings(text: str) -> dict[str, str]:
 
 def infer_decimal_mark(texts: Iterable[str], delimiter: str | None) -> str | None:
     """Return the mark that the unambiguous `texts` agree on, or None when it is unknown."""
-    marks = {mark for readings in map(list_readings, texts) if len(readings) == 1 for mark in readings}
+    marks = {
+        mark for readings in map(list_readings, texts) if len(readings) == 1 for mark in readings
+    }
     if len(marks) == 1:
         return marks.pop()
     # Spreadsheets separate cells with semicolons where the comma is the decimal mark.

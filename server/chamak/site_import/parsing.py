@@ -116,7 +116,9 @@ def parse_file(content: bytes, language: Language) -> ParsedFile:
         key = compute_site_key(result.name, result.address, result.pincode)
         first_row_number = first_row_numbers.setdefault(key, row_number)
         first_site = sites.setdefault(key, result)
-        if first_site != result.model_copy(update={"name": first_site.name, "address": first_site.address}):
+        if first_site != result.model_copy(
+            update={"name": first_site.name, "address": first_site.address}
+        ):
             message = translate_message("import_row_conflicts", language, row=first_row_number)
             errors.append(RowError(row=row_number, message=message))
     ignored_columns = [

@@ -34,7 +34,9 @@ async def insert_sites(context: UserContext, sites: dict[bytes, SiteCreate]) -> 
     await context.db.execute(insert(Site).execution_options(render_nulls=True), rows)
 
 
-async def import_sites(context: UserContext, file: UploadFile, *, dry_run: bool) -> SiteImportResult:
+async def import_sites(
+    context: UserContext, file: UploadFile, *, dry_run: bool
+) -> SiteImportResult:
     """Add the valid rows that are not yet sites of the caller."""
     check_file_size(file.size or 0, MAX_FILE_MEGABYTES)
     parsed_file = await run_in_threadpool(parse_file, await file.read(), context.language)
@@ -51,7 +53,9 @@ async def import_sites(context: UserContext, file: UploadFile, *, dry_run: bool)
         new_count=len(new_sites),
         duplicate_count=parsed_file.row_count - invalid_count - len(new_sites),
         invalid_count=invalid_count,
-        sites=[ImportedSite.model_validate(site) for site in [*new_sites.values()][:MAX_LISTED_SITES]],
+        sites=[
+            ImportedSite.model_validate(site) for site in [*new_sites.values()][:MAX_LISTED_SITES]
+        ],
         errors=parsed_file.errors[:MAX_LISTED_ERRORS],
         ignored_columns=parsed_file.ignored_columns,
     )

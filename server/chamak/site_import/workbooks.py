@@ -57,7 +57,7 @@ def read_sheets(content: bytes) -> dict[str, Rows]:
     rows_by_title: dict[str, Rows] = {}
     for sheet in sheets:
         # Some programs declare too small a range, which would drop rows.
-        sheet.reset_dimensions()  # type: ignore[attr-defined]
+        sheet.reset_dimensions()
         rows = sheet.iter_rows(max_col=MAX_COLUMN_COUNT, values_only=True)
         rows_by_title[sheet.title] = ([convert_value(value) for value in row] for row in rows)
     return rows_by_title

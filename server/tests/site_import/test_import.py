@@ -10,7 +10,9 @@ CSV_CONTENT = (
 
 
 def send_file(user, content=CSV_CONTENT, **params):
-    return user.send_request("POST", "/sites/import", params=params, files={"file": ("a.csv", content)})
+    return user.send_request(
+        "POST", "/sites/import", params=params, files={"file": ("a.csv", content)}
+    )
 
 
 def list_sites(customer):
@@ -80,7 +82,10 @@ def test_sites_of_other_customer_are_no_duplicates(customer, other_customer):
 def test_file_over_5_megabytes_returns_413_with_limit(customer):
     response = send_file(customer, b" " * (5 * 1024 * 1024 + 1))
 
-    assert (response.status_code, response.json()["message"]) == (413, "This file is larger than 5 MB.")
+    assert (response.status_code, response.json()["message"]) == (
+        413,
+        "This file is larger than 5 MB.",
+    )
 
 
 def test_import_returns_403_for_provider(provider):

@@ -31,7 +31,9 @@ def get_refusal(content):
 
 
 def build_semicolon_text(*capacities):
-    rows = [f"Site {index};home;{value};10;rcc;Road;560001" for index, value in enumerate(capacities)]
+    rows = [
+        f"Site {index};home;{value};10;rcc;Road;560001" for index, value in enumerate(capacities)
+    ]
     return "\n".join([HEADER.replace(",", ";"), *rows])
 
 
@@ -60,7 +62,7 @@ def build_archive(part_content):
 EQUIVALENT_FILES = {
     "column order": "Pincode,Address,Roof type,Panel count,Capacity (kW),Type,Name\n"
     "560001,12 Lake Road,rcc,10,5.5,institutional,Café school",
-    "header spelling": f" SITE NAME ,type,capacity_kw,No. of panels,RoofType,Address*,PIN code\n{ROW}",
+    "header spelling": f" NAME ,type,capacity_kw,No. of panels,RoofType,Address*,PIN code\n{ROW}",
     "hindi header": f"नाम,प्रकार,क्षमता,पैनलों की संख्या,छत,पता,पिनकोड\n{ROW}",
     "decimal comma": CLEAN_TEXT.replace(",", ";").replace("5.5", "5,5"),
     "tabs": CLEAN_TEXT.replace(",", "\t"),

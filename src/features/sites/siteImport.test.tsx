@@ -5,7 +5,14 @@ import { buildSite } from '@test/factories/sites';
 import { pressControl, renderApp } from '@test/renderApp';
 
 const FILE = { uri: 'file:///cache/sites.csv', name: 'sites.csv', mimeType: 'text/csv' };
-const RESULT = { newCount: 1, duplicateCount: 0, invalidCount: 0, sites: [buildSite()], errors: [], ignoredColumns: [] };
+const RESULT = {
+  newCount: 1,
+  duplicateCount: 0,
+  invalidCount: 0,
+  sites: [buildSite()],
+  errors: [],
+  ignoredColumns: [],
+};
 
 async function chooseFile() {
   const { adapters } = await renderApp({ path: 'sites/import' });
@@ -57,5 +64,9 @@ it('shares the template as a workbook', async () => {
 
   await pressControl('Share the template');
 
-  expect(adapters.files.shareFile).toHaveBeenCalledWith('workbook', 'chamak-sites.xlsx', expect.stringContaining('spreadsheetml'));
+  expect(adapters.files.shareFile).toHaveBeenCalledWith(
+    'workbook',
+    'chamak-sites.xlsx',
+    expect.stringContaining('spreadsheetml'),
+  );
 });

@@ -23,7 +23,7 @@ describe('list', () => {
     ]);
     await renderApp({ path: 'sites' });
 
-    await fillField('Search name, address or pincode', 'farm');
+    await fillField('Search sites', 'farm');
 
     expect(await screen.findByText('Farm pump')).toBeOnTheScreen();
   });

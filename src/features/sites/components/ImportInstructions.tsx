@@ -5,7 +5,15 @@ import { Button, Card, Chip, Column, ErrorNotice, ListRow, Row, Text } from '@/s
 
 import { useShareTemplate } from '../hooks/useSiteImport';
 
-const REQUIRED_COLUMNS = ['name', 'type', 'capacityKw', 'panelCount', 'roofType', 'address', 'pincode'] as const;
+const REQUIRED_COLUMNS = [
+  'name',
+  'type',
+  'capacityKw',
+  'panelCount',
+  'roofType',
+  'address',
+  'pincode',
+] as const;
 
 export function ImportInstructions(): ReactNode {
   const { t } = useTranslation();
@@ -19,7 +27,11 @@ export function ImportInstructions(): ReactNode {
         <Text color="textMuted">{t('sites.import.intro')}</Text>
       </Column>
       <Card>
-        <ListRow icon="grid-outline" title={t('sites.import.columns')} subtitle={t('sites.import.columnsHint')} />
+        <ListRow
+          icon="grid-outline"
+          title={t('sites.import.columns')}
+          subtitle={t('sites.import.columnsHint')}
+        />
         <Row wrap gap="sm">
           {REQUIRED_COLUMNS.map((column) => (
             <Chip key={column} tone="tint" label={t(`sites.fields.${column}`)} />
@@ -27,7 +39,11 @@ export function ImportInstructions(): ReactNode {
         </Row>
       </Card>
       <Card>
-        <ListRow icon="document-text-outline" title={t('sites.import.template')} subtitle={t('sites.import.templateHint')} />
+        <ListRow
+          icon="document-text-outline"
+          title={t('sites.import.template')}
+          subtitle={t('sites.import.templateHint')}
+        />
         <ErrorNotice error={sharing.error} />
         <Button
           compact

@@ -45,12 +45,19 @@ export function ImportPreview({ result }: { result: SiteImportResult }): ReactNo
         stats={[
           { label: t('sites.import.new'), value: formatNumber(newCount) },
           { label: t('sites.import.duplicates'), value: formatNumber(duplicateCount) },
-          { label: t('sites.import.invalid'), value: formatNumber(invalidCount), isUrgent: invalidCount > 0 },
+          {
+            label: t('sites.import.invalid'),
+            value: formatNumber(invalidCount),
+            isUrgent: invalidCount > 0,
+          },
         ]}
       />
       {duplicateCount > 0 && <Notice tone="info" message={t('sites.import.duplicatesNote')} />}
       {ignoredColumns.length > 0 && (
-        <Notice tone="info" message={t('sites.import.ignoredColumns', { columns: ignoredColumns.join(', ') })} />
+        <Notice
+          tone="info"
+          message={t('sites.import.ignoredColumns', { columns: ignoredColumns.join(', ') })}
+        />
       )}
       {invalidCount > 0 && (
         <>
@@ -75,7 +82,10 @@ export function ImportPreview({ result }: { result: SiteImportResult }): ReactNo
                 title={site.name}
                 subtitle={joinParts(
                   formatCapacity(site.capacityKw),
-                  t('sites.import.panelCount', { count: site.panelCount, number: formatNumber(site.panelCount) }),
+                  t('sites.import.panelCount', {
+                    count: site.panelCount,
+                    number: formatNumber(site.panelCount),
+                  }),
                   site.pincode,
                 )}
               />

@@ -15,7 +15,11 @@ export function NoSites(): ReactNode {
         label={t('sites.add')}
         onPress={() => navigation.navigate('SiteEditor')}
       />
-<Button variant="link" label={t('sites.import.open')} onPress={() => navigation.navigate('SiteImport')} />
+      <Button
+        variant="link"
+        label={t('sites.import.open')}
+        onPress={() => navigation.navigate('SiteImport')}
+      />
     </EmptyState>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SiteResponse } from '@/api/generated';
+import { formatDate } from '@/lib/dates';
 import { formatPhone } from '@/lib/format';
 import { Card, Column, Text, ValueRow } from '@/shared/components';
 
@@ -10,6 +11,7 @@ export function SiteDetailsCard({ site }: { site: SiteResponse }): ReactNode {
   const values = {
     type: t(`sites.types.${site.type}`),
     roofType: t(`sites.roofTypes.${site.roofType}`),
+    lastServicedAt: site.lastServicedAt && formatDate(site.lastServicedAt, 'withYear'),
     cleaningIntervalDays: t('sites.detail.dayCount', { count: site.cleaningIntervalDays }),
     contactName: site.contactName,
     contactPhone: site.contactPhone && formatPhone(site.contactPhone),

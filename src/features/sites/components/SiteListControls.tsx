@@ -3,8 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SiteFilter } from '@/api/generated';
-import { Button, FilterChips, OptionSheet, Row, SearchField } from '@/shared/components';
+import { Button, FilterChip, OptionSheet, Row, SearchField } from '@/shared/components';
 
+const FILTERS = [undefined, ...Object.values(SiteFilter)];
 const SORT_ORDERS = ['name', 'due'] as const;
 
 export interface SiteCriteria {
@@ -22,10 +23,6 @@ export function SiteListControls({ criteria, onChange }: SiteListControlsProps):
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isSortOpen, setIsSortOpen] = useState(false);
-  const filterOptions = [undefined, ...Object.values(SiteFilter)].map((value) => ({
-    value,
-    label: t(`sites.filters.${value ?? 'all'}`),
-  }));
   return (
     <>
       <SearchField
@@ -33,11 +30,16 @@ export function SiteListControls({ criteria, onChange }: SiteListControlsProps):
         value={criteria.search}
         onChange={(search) => onChange({ ...criteria, search })}
       />
-      <FilterChips
-        options={filterOptions}
-        value={criteria.filter}
-        onChange={(filter) => onChange({ ...criteria, filter })}
-      />
+      <Row wrap gap="sm" role="radiogroup" aria-label={t('sites.filters.label')}>
+        {FILTERS.map((filter) => (
+          <FilterChip
+            key={filter ?? 'all'}
+            label={t(`sites.filters.${filter ?? 'all'}`)}
+            selected={filter === criteria.filter}
+            onPress={() => onChange({ ...criteria, filter })}
+          />
+        ))}
+      </Row>
       <Row wrap justify="space-between">
         <Button
           variant="link"
@@ -45,7 +47,12 @@ export function SiteListControls({ criteria, onChange }: SiteListControlsProps):
           label={t('sites.sort.current', { order: t(`sites.sort.${criteria.sort}`) })}
           onPress={() => setIsSortOpen(true)}
         />
-<Button variant="link" icon="document-text-outline" label={t('sites.import.openShort')} onPress={() => navigation.navigate('SiteImport')} />
+        <Button
+          variant="link"
+          icon="document-text-outline"
+          label={t('sites.import.openShort')}
+          onPress={() => navigation.navigate('SiteImport')}
+        />
       </Row>
       {isSortOpen && (
         <OptionSheet

@@ -26,7 +26,9 @@ export function pickSpreadsheet(): Promise<LocalFile | null> {
 }
 
 /** With `dryRun`, the result is a preview and nothing is saved. */
-export function useSiteImport(query: { dryRun: boolean }): UseMutationResult<SiteImportResult, Error, LocalFile> {
+export function useSiteImport(query: {
+  dryRun: boolean;
+}): UseMutationResult<SiteImportResult, Error, LocalFile> {
   return useApiMutation(
     (file: LocalFile) =>
       sendFile(file, (part, options) => importSites({ ...options, query, body: { file: part } })),

@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SiteOverview } from '@/api/generated';
-import { formatDate } from '@/lib/dates';
 import { ApiError } from '@/lib/errors';
 import { formatNumber } from '@/lib/format';
 import { invalidateTopics } from '@/lib/queryCache';
@@ -28,7 +27,6 @@ import { useSite } from '../hooks/useSite';
 function SiteContent({ site }: { site: SiteOverview }): ReactNode {
   const { t } = useTranslation();
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
-  const lastVisit = site.lastServicedAt ? formatDate(site.lastServicedAt, 'short') : '–';
   return (
     <>
       <Text role="heading" variant="heading">
@@ -39,7 +37,6 @@ function SiteContent({ site }: { site: SiteOverview }): ReactNode {
         stats={[
           { label: 'kW', value: formatNumber(site.capacityKw) },
           { label: t('sites.detail.panels'), value: formatNumber(site.panelCount) },
-          { label: t('sites.detail.lastVisit'), value: lastVisit },
         ]}
       />
       <SiteLocationCard site={site} />

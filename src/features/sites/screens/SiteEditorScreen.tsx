@@ -53,7 +53,13 @@ function SiteEditor({ site }: { site?: SiteResponse }): ReactNode {
       <SystemFields form={form} />
       <AddressFields form={form} />
       <OptionalFields form={form} isNewSite={!site} />
-      {!site && !isDirty && <Button variant="link" label={t('sites.import.open')} onPress={() => navigation.dispatch(StackActions.replace('SiteImport'))} />}
+      {!site && !isDirty && (
+        <Button
+          variant="link"
+          label={t('sites.import.open')}
+          onPress={() => navigation.dispatch(StackActions.replace('SiteImport'))}
+        />
+      )}
       {discardGuard.sheet}
     </Screen>
   );
