@@ -57,3 +57,34 @@ export function buildBooking(fields = {}) {
     ...fields,
   });
 }
+
+export function buildQuote(fields = {}, serviceFields = {}) {
+  const service = {
+    id: 'service-1',
+    name: 'Panel cleaning',
+    kind: 'cleaning',
+    basePrice: 500,
+    perKwPrice: 100,
+    inclusions: ['Soft-water wash of every panel'],
+    scope: 'Covers panel glass and frames.',
+    ...serviceFields,
+  };
+  return {
+    serviceId: service.id,
+    service,
+    basePrice: 500,
+    perKwPrice: 100,
+    billedKw: 6,
+    subtotal: 1100,
+    gst: 198,
+    total: 1298,
+    ...fields,
+  };
+}
+
+export const BOOKABLE_DATES = [
+  { date: '2027-01-11', changeDeadline: null },
+  { date: '2027-01-12', changeDeadline: '2027-01-10' },
+  { date: '2027-01-13', changeDeadline: '2027-01-11' },
+  { date: '2027-01-14', changeDeadline: '2027-01-12' },
+];

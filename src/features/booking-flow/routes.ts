@@ -1,3 +1,9 @@
 import type { FeatureRoutes } from '@/navigation/routes';
 
-export const bookingFlowRoutes: FeatureRoutes = {};
+import { BookServiceScreen } from './screens/BookServiceScreen';
+
+export const bookingFlowRoutes: FeatureRoutes = {
+  screens: [
+    { name: 'BookService', component: BookServiceScreen, roles: ['customer'], path: 'book' },
+  ],
+};

@@ -1,0 +1,65 @@
+import { createAccount, createBooking, createSite, getDate } from '../support/api';
+import { pressControl } from '../support/app';
+import { DATA_VARIANTS, defineScreenshots, FORM_VARIANTS } from '../support/screenshots';
+
+const account = 'customer@example.com';
+const createNewCustomer = ({ apiUrl }) => createAccount(apiUrl);
+
+async function getHomeSitePath(customer) {
+  const { items } = await customer.fetchJson('GET', '/sites?search=Home');
+  return `/book?siteId=${items[0].id}`;
+}
+
+async function chooseThirdDay(page, t) {
+  await pressControl(page, t('common.continue'));
+  await page.getByRole('button', { name: t('common.pickDate') }).waitFor();
+  await page.getByRole('radio').nth(2).click();
+}
+
+async function agreeToScope(page, t) {
+  await chooseThirdDay(page, t);
+  await pressControl(page, t('common.continue'));
+  await page.getByRole('checkbox').click();
+}
+
+defineScreenshots('book-1-site', { account, path: '/book', variants: DATA_VARIANTS });
+
+defineScreenshots('book-1-no-sites', { account: createNewCustomer, path: '/book' });
+
+defineScreenshots('book-2-service', { account, path: getHomeSitePath, variants: FORM_VARIANTS });
+
+defineScreenshots('book-2-largest-site', {
+  account: createNewCustomer,
+  path: async (customer) => {
+    const name = 'Sri Venkateshwara Textile Mills spinning unit 2, north sheds';
+    return `/book?siteId=${(await createSite(customer, { name, capacityKw: 10_000 })).id}`;
+  },
+  variants: ['small'],
+});
+
+defineScreenshots('book-3-schedule', {
+  account,
+  path: getHomeSitePath,
+  arrange: chooseThirdDay,
+  variants: FORM_VARIANTS,
+});
+
+defineScreenshots('book-4-review', {
+  account,
+  path: getHomeSitePath,
+  arrange: agreeToScope,
+  variants: FORM_VARIANTS,
+});
+
+defineScreenshots('book-4-slot-taken', {
+  account: createNewCustomer,
+  path: async (customer) => {
+    const { siteId } = await createBooking(customer, await createSite(customer), getDate(3));
+    return `/book?siteId=${siteId}`;
+  },
+  arrange: async (page, t) => {
+    await agreeToScope(page, t);
+    await pressControl(page, t('bookingFlow.review.confirm'));
+    await page.getByRole('alert').waitFor();
+  },
+});

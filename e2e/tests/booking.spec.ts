@@ -1,0 +1,143 @@
+import { createBooking, createSite, getDate } from '../support/api';
+import { getVisibleText, openApp, pressControl } from '../support/app';
+import { expect, test } from '../support/fixtures';
+
+const SCOPE_BOX = /I agree to the service scope/;
+
+/** Formats a date as the date strip's label, such as "Thursday, 14 January". */
+function formatDayLabel(date) {
+  const format = (options) =>
+    new Date(date).toLocaleDateString('en-GB', { timeZone: 'UTC', ...options });
+  return `${format({ weekday: 'long' })}, ${format({ day: 'numeric', month: 'long' })}`;
+}
+
+/** Returns a function that resolves to the number of taps since this call. */
+async function startCountingTaps(page) {
+  await page.evaluate(() => {
+    window.tapCount = 0;
+    document.addEventListener('pointerdown', () => (window.tapCount += 1), true);
+  });
+  return () => page.evaluate(() => window.tapCount);
+}
+
+async function openScheduleStep(page, customer) {
+  await createSite(customer);
+  await openApp(page, customer, '/book');
+  await continueToScheduleStep(page);
+}
+
+async function continueToScheduleStep(page) {
+  await pressControl(page, 'Continue');
+  await expect(page.getByRole('radio', { name: /Panel cleaning/ })).toBeChecked();
+  await pressControl(page, 'Continue');
+}
+
+async function continueToReviewStep(page) {
+  await pressControl(page, formatDayLabel(getDate(3)), 'radio');
+  await pressControl(page, 'Continue');
+}
+
+async function confirmBooking(page) {
+  await pressControl(page, SCOPE_BOX, 'checkbox');
+  await pressControl(page, 'Confirm');
+}
+
+async function openBookingsTab(page) {
+  await expect(page.getByText('Your booking is confirmed')).toBeVisible();
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Bookings', 'tab');
+}
+
+test('acceptance check 2: a 5.5 kW site is quoted ₹1,100, ₹198 and ₹1,298', async ({
+  page,
+  customer,
+}) => {
+  await openScheduleStep(page, customer);
+
+  await continueToReviewStep(page);
+
+  await expect(page.getByText('Subtotal₹1,100')).toBeVisible();
+  await expect(page.getByText('GST 18%₹198')).toBeVisible();
+  await expect(page.getByText('Total₹1,298').first()).toBeVisible();
+});
+
+test('acceptance check 3: Confirm is disabled until the scope box is ticked', async ({
+  page,
+  customer,
+}) => {
+  await openScheduleStep(page, customer);
+  await continueToReviewStep(page);
+  await expect(page.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+
+  await pressControl(page, SCOPE_BOX, 'checkbox');
+
+  await expect(page.getByRole('button', { name: 'Confirm' })).toBeEnabled();
+});
+
+test('acceptance check 4: a confirmed booking is under Upcoming as requested', async ({
+  page,
+  customer,
+}) => {
+  await openScheduleStep(page, customer);
+  await continueToReviewStep(page);
+
+  await confirmBooking(page);
+
+  await openBookingsTab(page);
+  await expect(page.getByRole('radio', { name: 'Upcoming' })).toBeChecked();
+  await expect(page.getByRole('button', { name: /Panel cleaning.*Requested/ })).toBeVisible();
+});
+
+test('acceptance check 9: a booking for tomorrow offers only "contact support"', async ({
+  page,
+  customer,
+}) => {
+  const booking = await createBooking(customer, await createSite(customer), getDate(1));
+
+  await openApp(page, customer, `/bookings/${booking.id}`);
+
+  await expect(page.getByRole('button', { name: 'Contact support' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Cancel|Reschedule/ })).toHaveCount(0);
+});
+
+test('a customer with one site books in at most 8 taps from Home', async ({ page, customer }) => {
+  await createSite(customer);
+  await openApp(page, customer);
+  const getTapCount = await startCountingTaps(page);
+
+  await pressControl(page, 'Book service');
+  await continueToScheduleStep(page);
+  await pressControl(page, /Afternoon/, 'radio');
+  await continueToReviewStep(page);
+  await confirmBooking(page);
+
+  await expect(page.getByText('Your booking is confirmed')).toBeVisible();
+  expect(await getTapCount()).toBeLessThanOrEqual(8);
+});
+
+test.describe('with the phone in Los Angeles', () => {
+  test.use({ timezoneId: 'America/Los_Angeles' });
+
+  test('the picked date is the same in the request, the detail and the list', async ({
+    page,
+    customer,
+  }) => {
+    const date = getDate(10);
+    const dayAndMonth = `${Number(date.slice(8))} ?${formatDayLabel(date).split(' ')[2].slice(0, 3)}`;
+    await openScheduleStep(page, customer);
+    await pressControl(page, 'Pick a date');
+    await page.getByRole('textbox', { name: 'Pick a date' }).fill(date);
+    await pressControl(page, 'Done');
+    await pressControl(page, 'Continue');
+    const request = page.waitForRequest(
+      (sent) => sent.method() === 'POST' && /bookings$/.test(sent.url()),
+    );
+
+    await confirmBooking(page);
+
+    expect((await request).postDataJSON().date).toBe(date);
+    await expect(getVisibleText(page, new RegExp(`Home rooftop · .*${dayAndMonth}`))).toBeVisible();
+    await openBookingsTab(page);
+    await expect(page.getByRole('button', { name: new RegExp(`^${dayAndMonth}`) })).toBeVisible();
+  });
+});

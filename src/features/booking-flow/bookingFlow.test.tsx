@@ -1,0 +1,129 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+
+import { navigationRef } from '@/navigation/navigationRef';
+import { buildPage, mockRefusal, mockRoute } from '@test/api';
+import { BOOKABLE_DATES, buildBooking, buildQuote } from '@test/factories/bookings';
+import { buildSite } from '@test/factories/sites';
+import { goOffline, pressControl, renderApp } from '@test/renderApp';
+
+jest.mock('expo-haptics');
+
+const SCOPE_BOX = /I agree to the service scope/;
+
+beforeEach(() => {
+  mockRoute('GET /sites', buildPage([buildSite()]));
+  mockRoute('GET /sites/site-1', buildSite());
+  mockRoute('GET /sites/site-1/quotes', buildPage([buildQuote()]));
+  mockRoute('GET /booking-dates', buildPage(BOOKABLE_DATES));
+  mockRoute('GET /bookings/booking-1', buildBooking());
+});
+
+async function openScheduleStep() {
+  await renderApp({ path: 'book?siteId=site-1' });
+  await pressControl('Continue');
+}
+
+async function openReviewStep() {
+  await openScheduleStep();
+  await pressControl('Thursday, 14 January', 'radio');
+  await pressControl('Continue');
+}
+
+async function confirmBooking() {
+  await openReviewStep();
+  await pressControl(SCOPE_BOX, 'checkbox');
+  await pressControl('Confirm');
+}
+
+it('offers to add a site when there is none', async () => {
+  mockRoute('GET /sites', buildPage([]));
+
+  await renderApp({ path: 'book' });
+
+  expect(await screen.findByText('Add your first solar site')).toBeOnTheScreen();
+});
+
+it('explains an empty catalogue', async () => {
+  mockRoute('GET /sites/site-1/quotes', buildPage([]));
+
+  await renderApp({ path: 'book?siteId=site-1' });
+
+  expect(await screen.findByText('No services to book yet')).toBeOnTheScreen();
+});
+
+it('preselects the kind of service in the route', async () => {
+  const inspection = buildQuote({}, { id: 'service-2', name: 'Health check', kind: 'inspection' });
+  mockRoute('GET /sites/site-1/quotes', buildPage([buildQuote(), inspection]));
+
+  await renderApp({ path: 'book?siteId=site-1&serviceKind=inspection' });
+
+  expect(await screen.findByRole('radio', { name: /Health check/ })).toBeChecked();
+});
+
+it('warns that a visit tomorrow cannot be cancelled', async () => {
+  await openScheduleStep();
+
+  await pressControl('Monday, 11 January', 'radio');
+
+  expect(screen.getByText(/A visit tomorrow cannot be cancelled/)).toBeOnTheScreen();
+});
+
+it('goes one step back, keeping the date, on the system’s back action', async () => {
+  await openReviewStep();
+
+  act(() => navigationRef.goBack());
+
+  expect(screen.getByRole('radio', { name: 'Thursday, 14 January' })).toBeChecked();
+});
+
+it('opens the confirmed booking with a banner and a haptic', async () => {
+  mockRoute('POST /bookings', buildBooking());
+
+  await confirmBooking();
+
+  expect(await screen.findByText(/Your booking is confirmed/)).toBeOnTheScreen();
+  expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
+});
+
+it('sends the same id when a failed confirmation is repeated', async () => {
+  const create = mockRefusal('POST /bookings', 500, { code: 'internal_error', message: 'Failed.' });
+  await confirmBooking();
+  await screen.findByText('Failed.');
+
+  await pressControl('Confirm');
+
+  await waitFor(() => expect(create).toHaveBeenCalledTimes(2));
+  expect(create.mock.calls[1][0].body.id).toBe(create.mock.calls[0][0].body.id);
+});
+
+it('shows a changed quote with the scope box cleared', async () => {
+  await openReviewStep();
+  await pressControl(SCOPE_BOX, 'checkbox');
+  mockRefusal('POST /bookings', 409, { code: 'quote_changed', message: 'The price has changed.' });
+  mockRoute('GET /sites/site-1/quotes', buildPage([buildQuote({ total: 1770 })]));
+
+  await pressControl('Confirm');
+
+  expect(await screen.findAllByText('₹1,770')).toHaveLength(2);
+  expect(screen.getByRole('checkbox', { name: SCOPE_BOX })).not.toBeChecked();
+});
+
+it('offers another time when the slot is taken', async () => {
+  mockRefusal('POST /bookings', 409, { code: 'slot_taken', message: 'Already booked.' });
+  await confirmBooking();
+
+  await pressControl('Choose another time');
+
+  expect(screen.getByText('When should we come?')).toBeOnTheScreen();
+});
+
+it('shows the offline message and disables Continue', async () => {
+  await renderApp({ path: 'book' });
+  await screen.findByRole('button', { name: 'Continue' });
+
+  await goOffline();
+
+  expect(screen.getByText(/Connect to the internet to book a service/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+});

@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ServiceKind, ServiceQuote } from '@/api/generated';
+import { ServiceScope } from '@/features/bookings/components/ServiceScope';
+import { SERVICE_ICONS } from '@/features/bookings/serviceIcons';
+import { formatCapacity, formatRupees } from '@/lib/format';
+import {
+  Button,
+  ChoiceCard,
+  Column,
+  Divider,
+  EmptyState,
+  ErrorNotice,
+  ListRow,
+  QueryContent,
+  Screen,
+  Text,
+} from '@/shared/components';
+
+import { sumCapacities, type StepProps } from '../draft';
+import { FlowFooter, FlowHeading, useFlowScreenProps } from './StepLayout';
+
+interface ServiceOptionProps {
+  quote: ServiceQuote;
+  selected: boolean;
+  onPress: () => void;
+}
+
+function ServiceOption({ quote, selected, onPress }: ServiceOptionProps): ReactNode {
+  const { t } = useTranslation();
+  const { service } = quote;
+  const total = (
+    <Column gap="none" align="flex-end">
+      <Text variant="section">{formatRupees(quote.total)}</Text>
+      <Text variant="detail" color="textMuted">
+        {t('bookingFlow.service.withGst')}
+      </Text>
+    </Column>
+  );
+  return (
+    <ChoiceCard selected={selected} onPress={onPress}>
+      <ListRow
+        icon={SERVICE_ICONS[service.kind]}
+        tone={selected ? 'accent' : 'tint'}
+        title={service.name}
+        subtitle={t('bookingFlow.service.formula', {
+          basePrice: formatRupees(service.basePrice),
+          perKwPrice: formatRupees(service.perKwPrice),
+        })}
+        trailing={total}
+      />
+      <Divider />
+      <ServiceScope inclusions={service.inclusions} scope={service.scope} />
+    </ChoiceCard>
+  );
+}
+
+function EmptyCatalogue(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="pricetags-outline"
+      title={t('bookingFlow.service.emptyTitle')}
+      message={t('bookingFlow.service.empty')}
+    >
+      <Button
+        variant="secondary"
+        label={t('bookings.contactSupport')}
+        onPress={() => navigation.navigate('NewTicket')}
+      />
+    </EmptyState>
+  );
+}
+
+interface ServiceStepProps extends StepProps {
+  quotes: UseQueryResult<ServiceQuote[]>;
+  /** Preselects a service of this kind while the draft has none. */
+  preferredKind: ServiceKind | undefined;
+}
+
+export function ServiceStep({ draft, quotes, ...props }: ServiceStepProps): ReactNode {
+  const { t } = useTranslation();
+  const selectedQuote =
+    quotes.data?.find(({ serviceId }) => serviceId === draft.serviceId) ??
+    quotes.data?.find(({ service }) => service.kind === props.preferredKind) ??
+    quotes.data?.[0];
+  const subtitle = t('bookingFlow.service.subtitle', {
+    sites: draft.sites[0]?.name,
+    capacity: formatCapacity(sumCapacities(draft.sites)),
+  });
+  const footer = selectedQuote && (
+    <>
+      <ErrorNotice error={props.error} />
+      <FlowFooter
+        summary={{ caption: t('bookings.quote.total'), value: formatRupees(selectedQuote.total) }}
+        onPress={() => props.onContinue({ serviceId: selectedQuote.serviceId })}
+      />
+    </>
+  );
+  return (
+    <Screen {...useFlowScreenProps()} footer={footer} onRefresh={quotes.refetch}>
+      <FlowHeading step="service" subtitle={subtitle} />
+      <QueryContent query={quotes}>
+        {(items) =>
+          items.length === 0 ? (
+            <EmptyCatalogue />
+          ) : (
+            items.map((quote) => (
+              <ServiceOption
+                key={quote.serviceId}
+                quote={quote}
+                selected={quote === selectedQuote}
+                onPress={() => props.onChange({ serviceId: quote.serviceId })}
+              />
+            ))
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}

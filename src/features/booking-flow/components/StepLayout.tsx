@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { BackHeader, Button, Column, Row, StepHeading, Text } from '@/shared/components';
+
+import { STEPS } from '../draft';
+
+/** The props that every `Screen` of the flow shares. */
+export function useFlowScreenProps(): { header: ReactNode; offlineMessage: string } {
+  const { t } = useTranslation();
+  return {
+    header: <BackHeader title={t('bookings.bookService')} />,
+    offlineMessage: t('bookingFlow.offline'),
+  };
+}
+
+export function FlowHeading(props: { step: keyof typeof STEPS; subtitle: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <StepHeading
+      step={STEPS[props.step]}
+      stepCount={STEPS.review}
+      title={t(`bookingFlow.${props.step}.title`)}
+      subtitle={props.subtitle}
+    />
+  );
+}
+
+interface FlowFooterProps {
+  /** The current choice, beside the button. */
+  summary: { caption: string; value: string } | undefined;
+  label?: string;
+  disabled?: boolean;
+  loading?: boolean;
+  onPress: () => void;
+}
+
+export function FlowFooter({ summary, label, ...buttonProps }: FlowFooterProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row gap="lg" align="flex-start">
+      {summary && (
+        <Column accessible gap="none" style={styles.summary}>
+          <Text variant="detail" color="textMuted" numberOfLines={1}>
+            {summary.caption}
+          </Text>
+          <Text variant="section" numberOfLines={1} adjustsFontSizeToFit>
+            {summary.value}
+          </Text>
+        </Column>
+      )}
+      <Button fill requiresConnection label={label ?? t('common.continue')} {...buttonProps} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { minWidth: '30%', maxWidth: '52%', paddingTop: 4 } });
