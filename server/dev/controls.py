@@ -25,7 +25,7 @@ async def set_clock(request: Request, body: ClockRequest) -> None:
 
 
 @router.get("/emails")
-async def list_sent_emails(request: Request) -> list[dict[str, str | None]]:
+async def list_sent_emails(request: Request) -> list[dict[str, object]]:
     return [
         {
             "address": email.address,

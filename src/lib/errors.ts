@@ -1,4 +1,4 @@
-import type { AxiosError } from 'axios';
+import type { AxiosError, AxiosResponse } from 'axios';
 
 import type { ErrorResponse } from '@/api/generated';
 
@@ -27,8 +27,16 @@ export class ApiError extends Error {
 // A proxy sends these when the server behind it is down.
 const GATEWAY_STATUSES = [502, 503, 504];
 
-export function toApiError({ response }: AxiosError<ErrorResponse | undefined>): ApiError {
-  if (response?.data?.code) return new ApiError(response.data, response.status);
+/** A refused download also has a JSON body, which axios leaves as bytes. */
+function readErrorBody({ config, headers, data }: AxiosResponse): ErrorResponse | undefined {
+  const isBinary = config.responseType === 'arraybuffer';
+  const isJson = headers['content-type'] === 'application/json';
+  return isBinary && isJson ? JSON.parse(new TextDecoder().decode(data)) : data;
+}
+
+export function toApiError({ response }: AxiosError): ApiError {
+  const body = response && readErrorBody(response);
+  if (response && body?.code) return new ApiError(body, response.status);
   if (!response || GATEWAY_STATUSES.includes(response.status)) {
     return new ApiError({ code: 'unreachable', message: i18n.t('common.errors.unreachable') });
   }

@@ -1,4 +1,5 @@
 const numberFormat = new Intl.NumberFormat('en-IN', { maximumFractionDigits: 3 });
+const paiseFormat = new Intl.NumberFormat('en-IN', { minimumFractionDigits: 2 });
 
 /** Uses Indian digit grouping: 12,34,567. */
 export function formatNumber(value: number): string {
@@ -7,6 +8,10 @@ export function formatNumber(value: number): string {
 
 export function formatRupees(amount: number): string {
   return `₹${formatNumber(amount)}`;
+}
+
+export function formatPaise(paise: number): string {
+  return `₹${paiseFormat.format(paise / 100)}`;
 }
 
 export function formatCapacity(capacityKw: number): string {

@@ -1,3 +1,21 @@
 import type { FeatureRoutes } from '@/navigation/routes';
 
-export const billingRoutes: FeatureRoutes = {};
+import { InvoiceScreen } from './screens/InvoiceScreen';
+import { UnpaidBookingsScreen } from './screens/UnpaidBookingsScreen';
+
+export const billingRoutes: FeatureRoutes = {
+  screens: [
+    {
+      name: 'Invoice',
+      component: InvoiceScreen,
+      roles: ['customer', 'admin'],
+      path: 'bookings/:bookingId/invoice',
+    },
+    {
+      name: 'UnpaidBookings',
+      component: UnpaidBookingsScreen,
+      roles: ['admin'],
+      path: 'manage/unpaid',
+    },
+  ],
+};

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BookingDetail, RatingResponse } from '@/api/generated';
+import { PaymentCard } from '@/features/billing/components/PaymentCard';
+import { ShareDocumentsButton } from '@/features/billing/components/ShareDocumentsButton';
 import { formatRelativeDate } from '@/lib/dates';
 import { joinParts } from '@/lib/format';
 import type { ScreenProps } from '@/navigation/routes';
@@ -66,7 +68,12 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): Re
   const query = useBooking(bookingId);
   return (
     <Screen
-      header={<BackHeader title={query.data?.reference ?? t('bookings.detail.title')} />}
+      header={
+        <BackHeader
+          title={query.data?.reference ?? t('bookings.detail.title')}
+          action={query.data?.report && <ShareDocumentsButton booking={query.data} />}
+        />
+      }
       footer={query.data && <BookingActions booking={query.data} />}
       onRefresh={query.refetch}
     >
@@ -82,7 +89,9 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): Re
               <ReportView
                 report={booking.report}
                 issueActions={<FollowUpActions booking={booking} />}
-              />
+              >
+                <PaymentCard bookingId={bookingId} />
+              </ReportView>
             )}
             <StatusNotice booking={booking} />
             <VisitCard booking={booking} />

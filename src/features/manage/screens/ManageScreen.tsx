@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BillingRows } from '@/features/billing/components/BillingRows';
 import { useSlotHours } from '@/features/bookings/hooks/useSlotHours';
 import { joinParts } from '@/lib/format';
 import { queryClient } from '@/lib/queryCache';
@@ -57,6 +58,7 @@ export function ManageScreen(): ReactNode {
       </Card>
       <Overline label={t('manage.groups.business')} />
       <Card>
+        <BillingRows />
         <ListRow
           icon="business-outline"
           title={t('manage.business.title')}
