@@ -14,6 +14,10 @@ function FakeDatePicker({ maxDate, onSelect }) {
   return <Button label="Select the last date" onPress={() => onSelect(maxDate)} />;
 }
 
+function FakeReelPlayer(props) {
+  return <View testID="reel-player" {...props} />;
+}
+
 function FakeSiteMap({ point }) {
   return <View accessible aria-label={`Map of ${point.lat}, ${point.lng}`} />;
 }
@@ -48,6 +52,7 @@ export function createFakeAdapters() {
       shareFile: jest.fn(async () => {}),
     },
     DatePicker: FakeDatePicker,
+    ReelPlayer: FakeReelPlayer,
     SiteMap: FakeSiteMap,
   };
 }

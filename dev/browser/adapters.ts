@@ -3,6 +3,7 @@ import type { TokenStore } from '@/adapters/types';
 
 import { buildApiUrl } from '../apiUrl';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { BrowserReelPlayer } from './BrowserReelPlayer';
 import { browserFiles, browserPhotoPicker } from './files';
 import { SketchMap } from './SketchMap';
 
@@ -22,5 +23,6 @@ export const platformAdapters = {
   photoPicker: browserPhotoPicker,
   files: browserFiles,
   DatePicker: BrowserDatePicker,
+  ReelPlayer: BrowserReelPlayer,
   SiteMap: SketchMap,
 };

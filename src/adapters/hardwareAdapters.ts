@@ -4,6 +4,7 @@ import { DeviceDatePicker } from './DeviceDatePicker';
 import { deviceFiles } from './deviceFiles';
 import { deviceLocation } from './deviceLocation';
 import { devicePhotoPicker } from './devicePhotoPicker';
+import { DeviceReelPlayer } from './DeviceReelPlayer';
 import { DeviceSiteMap } from './DeviceSiteMap';
 import { secureTokenStore } from './secureTokenStore';
 import type { Adapters } from './types';
@@ -18,5 +19,6 @@ export const hardwareAdapters = {
   photoPicker: devicePhotoPicker,
   files: deviceFiles,
   DatePicker: DeviceDatePicker,
+  ReelPlayer: DeviceReelPlayer,
   SiteMap: canShowMap ? DeviceSiteMap : null,
 } satisfies Partial<Adapters>;

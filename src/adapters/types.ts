@@ -63,6 +63,21 @@ export interface SiteMapProps {
   point: GeoPoint;
 }
 
+export interface ReelPlayback {
+  url: string;
+  isPlaying: boolean;
+  isMuted: boolean;
+}
+
+export type ReelStatus = 'loading' | 'ready' | 'failed';
+
+export type ReelEvent =
+  { type: 'status'; status: ReelStatus } | { type: 'progress'; fraction: number };
+
+export interface ReelPlayerProps extends ReelPlayback {
+  onEvent: (event: ReelEvent) => void;
+}
+
 export interface Adapters {
   apiUrl: string;
   identity: IdentityProvider;
@@ -71,6 +86,8 @@ export interface Adapters {
   photoPicker: PhotoPicker;
   files: FileTransfer;
   DatePicker: ComponentType<DatePickerProps>;
+  /** Fills its parent, loops, and has no controls. */
+  ReelPlayer: ComponentType<ReelPlayerProps>;
   /** Fills its parent. Null where the phone cannot show a map. */
   SiteMap: ComponentType<SiteMapProps> | null;
 }

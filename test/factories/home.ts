@@ -15,6 +15,7 @@ export function buildHome({ siteCounts, ...fields } = {}) {
     siteCounts: { total: 1, due: 0, overdue: 0, booked: 0, issues: 0, ...siteCounts },
     nextBooking: null,
     reminders: [],
+    latestTip: null,
     slotHours: {
       morningStart: '07:00:00',
       morningEnd: '11:00:00',

@@ -16,6 +16,7 @@ from chamak.context import UserContext
 from chamak.core.errors import InvalidInputError, NotFoundError
 from chamak.core.idempotency import compute_request_digest, find_retried_id
 from chamak.core.pagination import Page, fetch_page
+from chamak.live.events import broadcast_change, publish_change
 from chamak.uploads.models import Upload, UploadPurpose
 from chamak.uploads.service import attach_uploads, detach_uploads
 
@@ -66,14 +67,23 @@ async def replace_upload(
         await detach_uploads(context, [old_id])
 
 
+async def publish_content_change(context: UserContext, *, affects_readers: bool) -> None:
+    if affects_readers:
+        await broadcast_change(context, ["content", "home"])
+    else:
+        await publish_change(context, ["content"], to_admins=True)
+
+
 async def apply_fields(context: UserContext, content: Content, fields: ContentFields) -> None:
     check_fields_match_type(fields)
+    was_published = content.published_at is not None
     await replace_upload(context, content.thumbnail_id, fields.thumbnail_id, is_video=False)
     await replace_upload(context, content.video_id, fields.video_id, is_video=True)
     for name in ContentFields.model_fields.keys() - {"is_published"}:
         setattr(content, name, getattr(fields, name))
     content.updated_at = context.now
     content.published_at = (content.published_at or context.now) if fields.is_published else None
+    await publish_content_change(context, affects_readers=was_published or fields.is_published)
 
 
 async def create_content(context: UserContext, body: ContentCreate) -> Content:
@@ -100,3 +110,4 @@ async def delete_content(context: UserContext, content_id: UUID) -> None:
     upload_ids = [upload_id for upload_id in (content.thumbnail_id, content.video_id) if upload_id]
     await detach_uploads(context, upload_ids)
     await context.db.delete(content)
+    await publish_content_change(context, affects_readers=content.published_at is not None)

@@ -1,5 +1,6 @@
 from chamak.bookings.schemas import BookingListItem
 from chamak.business.schemas import SlotHoursSettings
+from chamak.content.schemas import ContentResponse
 from chamak.core.schemas import ApiModel
 from chamak.reminders.schemas import ReminderResponse
 
@@ -18,4 +19,5 @@ class HomeResponse(ApiModel):
     site_counts: SiteCounts
     next_booking: BookingListItem | None
     reminders: list[ReminderResponse]
+    latest_tip: ContentResponse | None
     slot_hours: SlotHoursSettings

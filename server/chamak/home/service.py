@@ -3,6 +3,7 @@ from sqlalchemy import func, select
 from chamak.bookings.listing import list_bookings
 from chamak.bookings.schemas import BookingQuery
 from chamak.business.service import get_slot_hours
+from chamak.content.feed import find_latest_tip
 from chamak.context import UserContext
 from chamak.home.schemas import HomeResponse, SiteCounts
 from chamak.reminders.models import Reminder
@@ -44,5 +45,6 @@ async def get_home(context: UserContext) -> HomeResponse:
         site_counts=await count_sites(context),
         next_booking=bookings.items[0] if bookings.items else None,
         reminders=await list_next_reminders(context),
+        latest_tip=await find_latest_tip(context),
         slot_hours=await get_slot_hours(context),
     )

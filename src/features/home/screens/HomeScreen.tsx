@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { HomeResponse } from '@/api/generated';
+import { LatestTip } from '@/features/learn/components/LatestTip';
 import { NotificationBell } from '@/features/notifications/components/NotificationBell';
 import { NoSites } from '@/features/sites/components/NoSites';
 import { formatDate, getCurrentHour, getToday } from '@/lib/dates';
@@ -55,6 +56,7 @@ function HomeContent({ home }: { home: HomeResponse }): ReactNode {
       ) : (
         <Reminders reminders={reminders} headerAction={sitesLink} />
       )}
+      {home.latestTip && <LatestTip tip={home.latestTip} />}
     </>
   );
 }
