@@ -4,7 +4,7 @@ Each escalation reads a partial index of open rows, so past bookings add no cost
 """
 
 from collections.abc import Collection, Sequence
-from datetime import date, timedelta
+from datetime import date, datetime, time, timedelta
 from uuid import UUID
 
 from sqlalchemy import (
@@ -12,6 +12,7 @@ from sqlalchemy import (
     Date,
     Subquery,
     and_,
+    case,
     cast,
     exists,
     func,
@@ -23,7 +24,7 @@ from sqlalchemy import (
 )
 
 from chamak.accounts.models import User
-from chamak.bookings.models import IS_ACTIVE, Booking, BookingEventType, BookingStatus, Slot
+from chamak.bookings.models import IS_ACTIVE, Booking, BookingEvent, BookingEventType, BookingStatus, Slot
 from chamak.bookings.transitions import apply_transition
 from chamak.business.service import get_slot_hours
 from chamak.context import Context, UserContext
@@ -42,6 +43,15 @@ HAS_ASSIGNABLE_PROVIDER = exists().where(
 CUSTOMER_DELETION_TIME = (
     select(User.deletion_requested_at).where(User.id == Booking.customer_id).scalar_subquery()
 )
+ASSIGNMENT_TIME = (
+    select(func.max(BookingEvent.created_at))
+    .where(BookingEvent.booking_id == Booking.id, BookingEvent.type == BookingEventType.ASSIGNED)
+    .scalar_subquery()
+)
+
+
+def combine_in_india(day: date, time_of_day: time) -> datetime:
+    return datetime.combine(day, time_of_day, INDIA_TIMEZONE)
 
 
 def build_status_condition(status: BookingStatus) -> ColumnElement[bool]:
@@ -49,14 +59,22 @@ def build_status_condition(status: BookingStatus) -> ColumnElement[bool]:
     return and_(IS_ACTIVE, Booking.status == status)
 
 
-async def list_ended_slots(context: Context) -> list[Slot]:
+async def build_missed_slot_condition(context: Context) -> ColumnElement[bool]:
+    """Match today's bookings whose slot has ended.
+
+    A provider who was assigned after the end, to replace a no-show, has the rest of the day.
+    """
     hours = await get_slot_hours(context)
-    time_of_day = context.now.astimezone(INDIA_TIMEZONE).time()
-    end_times = {Slot.MORNING: hours.morning_end, Slot.AFTERNOON: hours.afternoon_end}
-    return [slot for slot, end_time in end_times.items() if end_time <= time_of_day]
+    slot_end = case(
+        (Booking.slot == Slot.MORNING, combine_in_india(context.today, hours.morning_end)),
+        else_=combine_in_india(context.today, hours.afternoon_end),
+    )
+    return and_(slot_end <= context.now, slot_end > ASSIGNMENT_TIME)
 
 
-def build_conditions(today: date, ended_slots: list[Slot]) -> dict[Escalation, ColumnElement[bool]]:
+async def build_conditions(context: Context) -> dict[Escalation, ColumnElement[bool]]:
+    today = context.today
+    has_missed_slot = await build_missed_slot_condition(context)
     is_in_progress = build_status_condition(BookingStatus.IN_PROGRESS)
     return {
         Escalation.INCIDENT: Booking.has_open_incident.expression,
@@ -65,7 +83,7 @@ def build_conditions(today: date, ended_slots: list[Slot]) -> dict[Escalation, C
         Escalation.NOT_STARTED: and_(
             build_status_condition(BookingStatus.ASSIGNED),
             Booking.date <= today,
-            or_(Booking.date < today, Booking.slot.in_(ended_slots)),
+            or_(Booking.date < today, has_missed_slot),
         ),
         Escalation.NOT_FINISHED: and_(is_in_progress, Booking.date < today),
         Escalation.UNASSIGNED: and_(
@@ -81,7 +99,7 @@ def build_conditions(today: date, ended_slots: list[Slot]) -> dict[Escalation, C
 
 async def select_open_escalations(context: Context) -> Subquery:
     """Select one row per open escalation: the booking's id, date and number, and the kind."""
-    conditions = build_conditions(context.today, await list_ended_slots(context))
+    conditions = await build_conditions(context)
     return union_all(
         *(
             select(
