@@ -24,7 +24,14 @@ from sqlalchemy import (
 )
 
 from chamak.accounts.models import User
-from chamak.bookings.models import IS_ACTIVE, Booking, BookingEvent, BookingEventType, BookingStatus, Slot
+from chamak.bookings.models import (
+    IS_ACTIVE,
+    Booking,
+    BookingEvent,
+    BookingEventType,
+    BookingStatus,
+    Slot,
+)
 from chamak.bookings.transitions import apply_transition
 from chamak.business.service import get_slot_hours
 from chamak.context import Context, UserContext

@@ -69,7 +69,9 @@ class BookingLifecycle(RuleBasedStateMachine):
     def read_states(self):
         booking_ids = [booking["id"] for booking in self.bookings]
         statement = select(Booking.status, Booking.provider_id, Booking.date)
-        return self.db.execute(statement.where(Booking.id.in_(booking_ids)).order_by("number")).all()
+        return self.db.execute(
+            statement.where(Booking.id.in_(booking_ids)).order_by("number")
+        ).all()
 
     def get_user(self, role, index):
         if role != "provider":

@@ -58,7 +58,9 @@ def test_revocation_ends_access_to_started_job(admin, provider, started_booking)
 
 
 def test_approval_applies_pending_name_and_document(admin, provider):
-    new_document_id = submit_application(provider, businessName="Sunline Pro")["pendingIdDocumentId"]
+    new_document_id = submit_application(provider, businessName="Sunline Pro")[
+        "pendingIdDocumentId"
+    ]
 
     profile = send_decision(admin, provider, "approve").json()
 
