@@ -25,7 +25,11 @@ function findProviderPath(name) {
 }
 
 async function openAssignSheet(page, t) {
-  await page.getByRole('button').filter({ hasText: t('queue.assign.action') }).first().click();
+  await page
+    .getByRole('button')
+    .filter({ hasText: t('queue.assign.action') })
+    .first()
+    .click();
 }
 
 async function selectTwoBookings(page) {
@@ -135,7 +139,10 @@ defineScreenshots('admin-booking-refused', {
       route.fulfill({ status: 409, json: { code: 'booking_already_assigned', message } }),
     );
     await openAssignSheet(page, t);
-    await page.getByRole('dialog').getByRole('button', { name: /^Assign/ }).click();
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: /^Assign/ })
+      .click();
     await page.getByText(message).waitFor();
   },
 });

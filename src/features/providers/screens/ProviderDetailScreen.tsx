@@ -150,23 +150,25 @@ export function ProviderDetailScreen({ route }: ScreenProps<'ProviderDetail'>): 
   );
 
   return (
-    <Screen
-      header={<BackHeader title={t('common.roles.provider')} />}
-      footer={footer}
-      onRefresh={query.refetch}
-    >
-      <QueryContent query={query}>{(data) => <ProviderSections provider={data} />}</QueryContent>
-      {provider?.status === 'verified' && (
-        <Button
-          variant="dangerLink"
-          requiresConnection
-          label={t('providers.decisions.revoke.action')}
-          onPress={() => setPendingDecision({ decision: 'revoke', provider })}
-        />
-      )}
+    <>
+      <Screen
+        header={<BackHeader title={t('common.roles.provider')} />}
+        footer={footer}
+        onRefresh={query.refetch}
+      >
+        <QueryContent query={query}>{(data) => <ProviderSections provider={data} />}</QueryContent>
+        {provider?.status === 'verified' && (
+          <Button
+            variant="dangerLink"
+            requiresConnection
+            label={t('providers.decisions.revoke.action')}
+            onPress={() => setPendingDecision({ decision: 'revoke', provider })}
+          />
+        )}
+      </Screen>
       {pendingDecision && (
         <DecisionSheet {...pendingDecision} onClose={() => setPendingDecision(undefined)} />
       )}
-    </Screen>
+    </>
   );
 }

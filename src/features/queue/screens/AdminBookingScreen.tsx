@@ -152,17 +152,19 @@ export function AdminBookingScreen({ route }: ScreenProps<'AdminBooking'>): Reac
   }
 
   return (
-    <Screen
-      header={<BackHeader title={booking?.reference ?? t('queue.booking.title')} />}
-      footer={footer}
-      onRefresh={query.refetch}
-    >
-      <QueryContent query={query}>
-        {(data) => <BookingSections booking={data} onAction={setAction} />}
-      </QueryContent>
+    <>
+      <Screen
+        header={<BackHeader title={booking?.reference ?? t('queue.booking.title')} />}
+        footer={footer}
+        onRefresh={query.refetch}
+      >
+        <QueryContent query={query}>
+          {(data) => <BookingSections booking={data} onAction={setAction} />}
+        </QueryContent>
+      </Screen>
       {booking && ActionSheet && (
         <ActionSheet booking={booking} onClose={() => setAction(undefined)} />
       )}
-    </Screen>
+    </>
   );
 }

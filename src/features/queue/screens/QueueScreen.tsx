@@ -110,31 +110,33 @@ export function QueueScreen(): ReactNode {
   );
 
   return (
-    <ListScreen
-      header={<TabHeader title={t('common.tabs.Queue')} action={<NotificationBell />} />}
-      footer={footer}
-    >
-      <PagedList
-        query={query}
-        getKey={({ id }) => id}
-        renderItem={renderBooking}
-        header={
-          <>
-            <QueueStats />
-            <SearchField label={t('queue.search')} value={searchText} onChange={setSearchText} />
-            <FilterChips
-              options={VIEWS.map((value) => ({ value, label: t(`queue.views.${value}.label`) }))}
-              value={view}
-              onChange={setView}
-            />
-          </>
-        }
-        empty={<QueueEmptyState view={view} search={search} onShowAll={() => setView('all')} />}
-      />
+    <>
+      <ListScreen
+        header={<TabHeader title={t('common.tabs.Queue')} action={<NotificationBell />} />}
+        footer={footer}
+      >
+        <PagedList
+          query={query}
+          getKey={({ id }) => id}
+          renderItem={renderBooking}
+          header={
+            <>
+              <QueueStats />
+              <SearchField label={t('queue.search')} value={searchText} onChange={setSearchText} />
+              <FilterChips
+                options={VIEWS.map((value) => ({ value, label: t(`queue.views.${value}.label`) }))}
+                value={view}
+                onChange={setView}
+              />
+            </>
+          }
+          empty={<QueueEmptyState view={view} search={search} onShowAll={() => setView('all')} />}
+        />
+      </ListScreen>
       {bookingToAssign && (
         <AssignSheet booking={bookingToAssign} onClose={() => setBookingToAssign(undefined)} />
       )}
       {batch && <BatchAssignSheet bookings={batch} onClose={() => setBatch(undefined)} />}
-    </ListScreen>
+    </>
   );
 }
