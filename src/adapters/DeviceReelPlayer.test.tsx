@@ -12,7 +12,7 @@ jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({
 }));
 jest.mock('react-native-webview/lib/RNCWebViewNativeComponent', () => ({
   __esModule: true,
-  default: 'RNCWebView',
+  default: jest.requireActual('react-native').requireNativeComponent('RNCWebView'),
   Commands: { postMessage: (_, message) => mockPostMessage(JSON.parse(message)) },
 }));
 

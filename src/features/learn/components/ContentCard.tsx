@@ -32,7 +32,7 @@ function Thumbnail({ type, thumbUrl, thumbnailId }: ContentRowProps): ReactNode 
   }
   if (!thumbUrl) return <IconTile name={CONTENT_ICONS[type]} size={THUMBNAIL_SIZE} />;
   const uri = resolveThumbnailUrl(thumbUrl);
-  return <Image source={uri} recyclingKey={uri} alt="" style={styles.image} />;
+  return <Image source={uri} recyclingKey={uri} accessibilityLabel="" style={styles.image} />;
 }
 
 export function ContentRow(props: ContentRowProps): ReactNode {

@@ -27,7 +27,11 @@ export function ReelPage({ reel, height, isCurrent, isMuted }: ReelPageProps): R
   const [progress, setProgress] = useState(0);
   const [isCaptionExpanded, setIsCaptionExpanded] = useState(false);
   const poster = reel.thumbUrl && (
-    <Image source={resolveThumbnailUrl(reel.thumbUrl)} alt="" style={StyleSheet.absoluteFill} />
+    <Image
+      source={resolveThumbnailUrl(reel.thumbUrl)}
+      accessibilityLabel=""
+      style={StyleSheet.absoluteFill}
+    />
   );
   return (
     <View aria-hidden={!isCurrent} style={[styles.page, { height }]}>

@@ -35,7 +35,7 @@ export function ReelTile({ reel }: { reel: ContentResponse }): ReactNode {
         <Image
           source={resolveThumbnailUrl(reel.thumbUrl)}
           recyclingKey={reel.id}
-          alt=""
+          accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -42,7 +42,7 @@ export function ArticleScreen({ route }: ScreenProps<'Article'>): ReactNode {
                   // The list has already cached the thumbnail, so it also shows offline.
                   placeholder={resolveThumbnailUrl(thumbUrl)}
                   placeholderContentFit="cover"
-                  alt=""
+                  accessibilityLabel=""
                   style={StyleSheet.absoluteFill}
                 />
               )
