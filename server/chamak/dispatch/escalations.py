@@ -12,6 +12,7 @@ from sqlalchemy import (
     Date,
     Subquery,
     and_,
+    any_,
     case,
     cast,
     exists,
@@ -49,6 +50,10 @@ HAS_ASSIGNABLE_PROVIDER = exists().where(
 )
 CUSTOMER_DELETION_TIME = (
     select(User.deletion_requested_at).where(User.id == Booking.customer_id).scalar_subquery()
+)
+# An array, because the planner overestimates this set and would join it to a scan of all bookings.
+LOW_RATED_BOOKING_IDS = func.array(
+    select(Rating.booking_id).where(UNRESOLVED_LOW_RATING_CONDITION).scalar_subquery()
 )
 ASSIGNMENT_TIME = (
     select(func.max(BookingEvent.created_at))
@@ -98,9 +103,7 @@ async def build_conditions(context: Context) -> dict[Escalation, ColumnElement[b
             Booking.date <= today + timedelta(days=1),
         ),
         Escalation.STARTED_EARLY: and_(is_in_progress, Booking.date > START_DATE),
-        Escalation.LOW_RATING: Booking.id.in_(
-            select(Rating.booking_id).where(UNRESOLVED_LOW_RATING_CONDITION)
-        ),
+        Escalation.LOW_RATING: Booking.id == any_(LOW_RATED_BOOKING_IDS),
     }
 
 
