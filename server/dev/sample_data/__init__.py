@@ -9,6 +9,7 @@ from dev.sample_data.accounts import create_sample_accounts
 from dev.sample_data.bookings import create_sample_bookings
 from dev.sample_data.dispatch import create_sample_dispatch
 from dev.sample_data.learn import create_sample_content
+from dev.sample_data.payments import create_sample_payments
 from dev.sample_data.tickets import create_sample_tickets
 
 
@@ -18,5 +19,6 @@ def load_sample_data(settings: Settings) -> None:
         sample = create_sample_accounts(client, adapters.clock)
         create_sample_bookings(sample)
         create_sample_dispatch(sample)
+        create_sample_payments(sample)
         create_sample_tickets(sample)
         create_sample_content(sample)

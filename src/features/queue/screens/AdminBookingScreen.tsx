@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AdminBookingDetail } from '@/api/generated';
+import { PaymentCard } from '@/features/billing/components/PaymentCard';
 import { QuoteBreakdown } from '@/features/bookings/components/QuoteBreakdown';
 import { ReportView } from '@/features/bookings/components/ReportView';
 import { StatusChip } from '@/features/bookings/components/StatusChip';
@@ -109,6 +110,7 @@ function BookingSections({ booking, onAction }: SectionProps): ReactNode {
       )}
       {report && (
         <>
+          <PaymentCard bookingId={booking.id} />
           <SectionHeader title={t('queue.booking.report')} />
           <ReportView report={report} />
         </>
