@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ProviderProfileResponse } from '@/api/generated';
+import { formatTimestamp } from '@/lib/dates';
+import {
+  Button,
+  Card,
+  Chip,
+  Divider,
+  EmptyState,
+  ListRow,
+  Notice,
+  Row,
+  Text,
+  ValueRow,
+} from '@/shared/components';
+
+const STEPS = [
+  { name: 'apply', icon: 'document-text-outline' },
+  { name: 'review', icon: 'shield-checkmark-outline' },
+  { name: 'work', icon: 'briefcase-outline' },
+] as const;
+
+export function ApplicationInvitation(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState title={t('jobs.invitation.title')} message={t('jobs.invitation.message')}>
+      <Card>
+        {STEPS.map(({ name, icon }) => (
+          <ListRow key={name} icon={icon} title={t(`jobs.invitation.${name}`)} />
+        ))}
+      </Card>
+      <Button
+        label={t('jobs.invitation.action')}
+        onPress={() => navigation.navigate('ProviderApplication')}
+      />
+    </EmptyState>
+  );
+}
+
+/** Takes the place of the jobs while an application is pending or rejected. */
+export function ApplicationStatus({ profile }: { profile: ProviderProfileResponse }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isRejected = profile.status === 'rejected';
+  const stage = isRejected ? 'rejected' : 'pending';
+  const tone = isRejected ? 'danger' : 'warning';
+  return (
+    <EmptyState
+      icon={isRejected ? 'close-circle-outline' : 'hourglass-outline'}
+      tone={tone}
+      title={t(`jobs.stages.${stage}.title`)}
+      message={t(`jobs.stages.${stage}.message`)}
+    >
+      <Card>
+        <Row>
+          <Text variant="bodyStrong" fill>
+            {profile.businessName}
+          </Text>
+          <Chip tone={tone} label={t(`jobs.stages.${stage}.label`)} />
+        </Row>
+        <Divider />
+        {isRejected && profile.reviewNote ? (
+          <Notice
+            tone="warning"
+            message={t('jobs.application.reviewNote', { note: profile.reviewNote })}
+          />
+        ) : null}
+        <ValueRow label={t('jobs.application.sentAt')} value={formatTimestamp(profile.submittedAt)} />
+        <ValueRow
+          label={t('jobs.application.serviceArea')}
+          value={t('jobs.application.pincodeCount', { count: profile.pincodes.length })}
+        />
+      </Card>
+      <Button
+        variant={isRejected ? 'primary' : 'secondary'}
+        label={t(`jobs.stages.${stage}.action`)}
+        onPress={() => navigation.navigate('ProviderApplication')}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NotificationBell } from '@/features/notifications/components/NotificationBell';
+import { UnsentReports } from '@/features/report-draft/components/UnsentReports';
+import { QueryContent, Screen, TabHeader } from '@/shared/components';
+
+import { ApplicationInvitation, ApplicationStatus } from '../components/ApplicationStatus';
+import { JobList } from '../components/JobList';
+import { useOwnProfile } from '../hooks/useOwnProfile';
+
+export function JobsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useOwnProfile();
+  if (query.data?.profile?.status === 'verified') return <JobList profile={query.data.profile} />;
+  return (
+    <Screen
+      header={<TabHeader title={t('common.tabs.Jobs')} action={<NotificationBell />} />}
+      onRefresh={query.refetch}
+    >
+      <QueryContent query={query}>
+        {({ profile }) =>
+          profile ? <ApplicationStatus profile={profile} /> : <ApplicationInvitation />
+        }
+      </QueryContent>
+      <UnsentReports />
+    </Screen>
+  );
+}
