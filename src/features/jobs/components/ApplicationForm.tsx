@@ -28,11 +28,13 @@ import { ID_UPLOAD_MUTATION_KEY, IdDocumentField } from './IdDocumentField';
 function StageNotice({ profile }: { profile: ProviderProfileResponse | null }): ReactNode {
   const { t } = useTranslation();
   const stage = getApplicationStage(profile);
-  const reviewNote = stage === 'rejected' ? profile?.reviewNote : null;
-  if (reviewNote) {
-    return <Notice tone="warning" message={t('jobs.application.reviewNote', { note: reviewNote })} />;
-  }
-  return <Notice tone="info" message={t(`jobs.stages.${stage}.formNotice`)} />;
+  const note = profile?.reviewNote;
+  return (
+    <>
+      {note ? <Notice tone="warning" message={t('jobs.application.reviewNote', { note })} /> : null}
+      <Notice tone="info" message={t(`jobs.stages.${stage}.formNotice`)} />
+    </>
+  );
 }
 
 export function ApplicationForm(props: { profile: ProviderProfileResponse | null }): ReactNode {
