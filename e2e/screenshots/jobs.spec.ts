@@ -69,7 +69,11 @@ defineScreenshots('application-invalid', {
 
 defineScreenshots('job', { account, path: assignedPath, variants: [...DATA_VARIANTS, 'tall'] });
 
-defineScreenshots('job-completed', { account, path: buildJobPath('completed'), variants: ['tall'] });
+defineScreenshots('job-completed', {
+  account,
+  path: buildJobPath('completed'),
+  variants: ['tall'],
+});
 
 defineScreenshots('job-not-found', { account, path: `/jobs/${randomUUID()}` });
 

@@ -15,7 +15,11 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 
 const PICKER_RESULT = { canceled: false, assets: [{ uri: 'file:///cache/IMG_1.heic' }] };
-const RESIZED_FILE = { uri: 'file:///cache/resized.jpg', name: 'photo.jpg', mimeType: 'image/jpeg' };
+const RESIZED_FILE = {
+  uri: 'file:///cache/resized.jpg',
+  name: 'photo.jpg',
+  mimeType: 'image/jpeg',
+};
 
 /** Returns the mock of the manipulator context's `resize`. */
 function mockDecodedSize(width, height) {

@@ -116,13 +116,17 @@ def test_hindi_answers_are_read_in_english(provider, started_booking, body):
     items = provider.fetch_json("GET", path, headers={"Accept-Language": "hi"})["checklistItems"]
     answers = [{"item": item, "ok": index > 0} for index, item in enumerate(items)]
 
-    response = send_report(provider, started_booking, body | {"checklist": answers, "issues": "Dent"})
+    response = send_report(
+        provider, started_booking, body | {"checklist": answers, "issues": "Dent"}
+    )
 
     assert response.json()["report"]["checklist"][0] == body["checklist"][0] | {"ok": False}
 
 
 def test_report_before_start_returns_409(provider, assigned_booking):
-    response = send_report(provider, assigned_booking, build_report_body(provider, assigned_booking))
+    response = send_report(
+        provider, assigned_booking, build_report_body(provider, assigned_booking)
+    )
 
     assert get_refusal(response) == (409, "booking_is_assigned")
 

@@ -14,7 +14,9 @@ def send_upload(user, content, purpose="report_photo"):
 
 
 def download_image(user, upload_id, size="full"):
-    return Image.open(BytesIO(user.send_request("GET", f"/uploads/{upload_id}?size={size}").content))
+    return Image.open(
+        BytesIO(user.send_request("GET", f"/uploads/{upload_id}?size={size}").content)
+    )
 
 
 def get_download_status(user, upload_id):

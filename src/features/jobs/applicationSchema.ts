@@ -45,6 +45,7 @@ export const applicationSchema = z.object({
 });
 
 export type ApplicationInput = z.input<typeof applicationSchema>;
+export type ApplicationValues = z.output<typeof applicationSchema>;
 
 /** A change that awaits review stays in the form, because saving without it withdraws it. */
 export function toApplicationInput(profile: ProviderProfileResponse | null): ApplicationInput {

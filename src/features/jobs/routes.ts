@@ -19,7 +19,12 @@ export const jobsRoutes: FeatureRoutes = {
     },
   ],
   screens: [
-    { name: 'ProviderApplication', component: ProviderApplicationScreen, roles, path: 'application' },
+    {
+      name: 'ProviderApplication',
+      component: ProviderApplicationScreen,
+      roles,
+      path: 'application',
+    },
     { name: 'JobDetail', component: JobDetailScreen, roles, path: 'jobs/:bookingId' },
     { name: 'ReportForm', component: ReportFormScreen, roles, path: 'jobs/:bookingId/report' },
   ],

@@ -20,10 +20,10 @@ import {
 } from '@/shared/components';
 import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
 
-import { applicationSchema, splitPincodes, toApplicationInput } from '../applicationSchema';
+import { applicationSchema, splitPincodes, toApplicationInput, type ApplicationInput, type ApplicationValues } from '../applicationSchema';
 import { getApplicationStage } from '../applicationStage';
-import { useSaveOwnProfile } from '../hooks/useOwnProfile';
 import { ID_UPLOAD_MUTATION_KEY, IdDocumentField } from './IdDocumentField';
+import { useSaveOwnProfile } from '../hooks/useOwnProfile';
 
 function StageNotice({ profile }: { profile: ProviderProfileResponse | null }): ReactNode {
   const { t } = useTranslation();
@@ -41,13 +41,15 @@ export function ApplicationForm(props: { profile: ProviderProfileResponse | null
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { profile } = props;
-  const form = useForm({
+  const form = useForm<ApplicationInput, unknown, ApplicationValues>({
     resolver: standardSchemaResolver(applicationSchema),
     defaultValues: toApplicationInput(profile),
   });
   const { control } = form;
   const { errors, isDirty, isSubmitting } = form.formState;
-  const pincodeCount = splitPincodes(useWatch({ control, name: 'pincodes' })).filter(isPincode).length;
+  const pincodeCount = splitPincodes(useWatch({ control, name: 'pincodes' })).filter(
+    isPincode,
+  ).length;
   const isUploading = useIsMutating({ mutationKey: ID_UPLOAD_MUTATION_KEY }) > 0;
   const discardGuard = useDiscardGuard(isDirty);
   const saving = useSaveOwnProfile();

@@ -69,7 +69,10 @@ export function ApplicationStatus({ profile }: { profile: ProviderProfileRespons
             message={t('jobs.application.reviewNote', { note: profile.reviewNote })}
           />
         ) : null}
-        <ValueRow label={t('jobs.application.sentAt')} value={formatTimestamp(profile.submittedAt)} />
+        <ValueRow
+          label={t('jobs.application.sentAt')}
+          value={formatTimestamp(profile.submittedAt)}
+        />
         <ValueRow
           label={t('jobs.application.serviceArea')}
           value={t('jobs.application.pincodeCount', { count: profile.pincodes.length })}

@@ -56,7 +56,11 @@ export function IdDocumentField({ uploadId, error, onChange }: IdDocumentFieldPr
         />
       </Column>
       {isPicking && (
-        <PhotoSourceSheet title={label} onPick={upload.mutate} onClose={() => setIsPicking(false)} />
+        <PhotoSourceSheet
+          title={label}
+          onPick={upload.mutate}
+          onClose={() => setIsPicking(false)}
+        />
       )}
     </Field>
   );

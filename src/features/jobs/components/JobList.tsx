@@ -21,8 +21,8 @@ import {
   Text,
 } from '@/shared/components';
 
-import { useJobCounts, useJobs, type JobPeriod } from '../hooks/useJobs';
 import { JobCard } from './JobCard';
+import { useJobCounts, useJobs, type JobPeriod } from '../hooks/useJobs';
 
 const PERIODS = ['upcoming', 'completed'] as const;
 

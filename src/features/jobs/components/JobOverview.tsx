@@ -28,7 +28,10 @@ export function JobSummaryCard({ job }: { job: BookingDetail }): ReactNode {
           {joinParts(
             job.siteName,
             formatCapacity(job.capacityKw),
-            t('jobs.detail.panels', { count: job.panelCount, amount: formatNumber(job.panelCount) }),
+            t('jobs.detail.panels', {
+              count: job.panelCount,
+              amount: formatNumber(job.panelCount),
+            }),
           )}
         </Text>
       </Column>

@@ -7,7 +7,13 @@ import { callPhone, openInMaps } from '@/lib/links';
 import { Button, Row } from '@/shared/components';
 
 /** The buttons share a row where both labels fit, and stack otherwise. */
-export function SiteActions({ access, pincode }: { access: SiteAccess; pincode: string }): ReactNode {
+export function SiteActions({
+  access,
+  pincode,
+}: {
+  access: SiteAccess;
+  pincode: string;
+}): ReactNode {
   const { t } = useTranslation();
   const { contactPhone } = access;
   return (

@@ -21,7 +21,10 @@ export function DraftRow({ draft, title }: { draft: ReportDraft; title: string }
       tone="warning"
       title={title}
       subtitle={joinParts(
-        t('jobs.report.answered', { answered: countAnswers(draft), total: job.checklistItems.length }),
+        t('jobs.report.answered', {
+          answered: countAnswers(draft),
+          total: job.checklistItems.length,
+        }),
         photos.length > 0 && t('jobs.photos.progress', { sent: sentCount, count: photos.length }),
       )}
       onPress={() => navigation.navigate('ReportForm', { bookingId: job.id })}

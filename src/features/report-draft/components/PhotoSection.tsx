@@ -25,7 +25,9 @@ export function PhotoSection({ draft, stage, error }: PhotoSectionProps): ReactN
   const photos = listStagePhotos(draft, stage);
   const [isPicking, setIsPicking] = useState(false);
   const adding = useMutation({ mutationFn: (file: LocalFile) => addPhoto({ job, stage }, file) });
-  const failure = usePhotoQueue(({ failures }) => photos.map(({ id }) => failures[id]).find(Boolean));
+  const failure = usePhotoQueue(({ failures }) =>
+    photos.map(({ id }) => failures[id]).find(Boolean),
+  );
 
   const openPicker = (): void => {
     void setPhotoTarget({ job, stage });
@@ -65,7 +67,9 @@ export function PhotoSection({ draft, stage, error }: PhotoSectionProps): ReactN
           </Text>
         )}
       </Row>
-      <PartError message={adding.isError ? t('jobs.photos.notSaved') : (failure?.message ?? error)} />
+      <PartError
+        message={adding.isError ? t('jobs.photos.notSaved') : (failure?.message ?? error)}
+      />
       {isPicking && (
         <PhotoSourceSheet
           title={t(`jobs.photos.${stage}.add`)}

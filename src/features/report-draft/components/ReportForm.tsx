@@ -73,7 +73,8 @@ export function ReportForm({ draft, status, ...props }: ReportFormProps): ReactN
   });
   const { error } = completion;
   const closedReason =
-    props.closedReason ?? (error instanceof ApiError ? CLOSED_REASON_BY_CODE[error.code] : undefined);
+    props.closedReason ??
+    (error instanceof ApiError ? CLOSED_REASON_BY_CODE[error.code] : undefined);
   const missingParts = listMissingParts(draft);
 
   const requestCompletion = (): void => {

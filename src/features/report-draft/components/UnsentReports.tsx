@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Overline } from '@/shared/components';
 
-import { useUnsentDrafts } from '../hooks/useDrafts';
 import { DraftRow } from './DraftRow';
+import { useUnsentDrafts } from '../hooks/useDrafts';
 
 /** Lists every draft, including one whose job is no longer in the provider's list. */
 export function UnsentReports(): ReactNode {
