@@ -22,6 +22,19 @@ function FakeSiteMap({ point }) {
   return <View accessible aria-label={`Map of ${point.lat}, ${point.lng}`} />;
 }
 
+function createFakePhotoStore() {
+  const files = new Map();
+  return {
+    files,
+    savePhoto: async (userId, photoId, file) => files.set(`${userId}/${photoId}`, file),
+    findPhoto: async (userId, photoId) => files.get(`${userId}/${photoId}`) ?? null,
+    deletePhoto: async (userId, photoId) => files.delete(`${userId}/${photoId}`),
+    deleteUserPhotos: async (userId) => {
+      for (const key of files.keys()) if (key.startsWith(`${userId}/`)) files.delete(key);
+    },
+  };
+}
+
 export function createFakeAdapters() {
   let storedToken = null;
   return {
@@ -46,6 +59,7 @@ export function createFakeAdapters() {
       pickPhoto: jest.fn(async () => ({ status: 'picked', file: PICKED_PHOTO })),
       recoverPendingPhoto: jest.fn(async () => null),
     },
+    photoStore: createFakePhotoStore(),
     files: {
       pickFile: jest.fn(async () => null),
       createFormPart: async (file) => file.uri,

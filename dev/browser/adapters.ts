@@ -5,6 +5,7 @@ import { buildApiUrl } from '../apiUrl';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { BrowserReelPlayer } from './BrowserReelPlayer';
 import { browserFiles, browserPhotoPicker } from './files';
+import { browserPhotoStore } from './photoStore';
 import { SketchMap } from './SketchMap';
 
 const TOKEN_KEY = 'session-token';
@@ -21,6 +22,7 @@ export const platformAdapters = {
   tokenStore,
   location: deviceLocation,
   photoPicker: browserPhotoPicker,
+  photoStore: browserPhotoStore,
   files: browserFiles,
   DatePicker: BrowserDatePicker,
   ReelPlayer: BrowserReelPlayer,

@@ -4,6 +4,7 @@ import { DeviceDatePicker } from './DeviceDatePicker';
 import { deviceFiles } from './deviceFiles';
 import { deviceLocation } from './deviceLocation';
 import { devicePhotoPicker } from './devicePhotoPicker';
+import { devicePhotoStore } from './devicePhotoStore';
 import { DeviceReelPlayer } from './DeviceReelPlayer';
 import { DeviceSiteMap } from './DeviceSiteMap';
 import { secureTokenStore } from './secureTokenStore';
@@ -17,6 +18,7 @@ export const hardwareAdapters = {
   tokenStore: secureTokenStore,
   location: deviceLocation,
   photoPicker: devicePhotoPicker,
+  photoStore: devicePhotoStore,
   files: deviceFiles,
   DatePicker: DeviceDatePicker,
   ReelPlayer: DeviceReelPlayer,

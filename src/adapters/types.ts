@@ -42,6 +42,15 @@ export interface PhotoPicker {
   recoverPendingPhoto(): Promise<LocalFile | null>;
 }
 
+/** Keeps report photos where the system does not delete them, separately for each user. */
+export interface PhotoStore {
+  /** Moves `file` into the store. */
+  savePhoto(userId: string, photoId: string, file: LocalFile): Promise<void>;
+  findPhoto(userId: string, photoId: string): Promise<LocalFile | null>;
+  deletePhoto(userId: string, photoId: string): Promise<void>;
+  deleteUserPhotos(userId: string): Promise<void>;
+}
+
 export interface FileTransfer {
   /** Resolves to null when the user cancels. */
   pickFile(mimeTypes: string[]): Promise<LocalFile | null>;
@@ -84,6 +93,7 @@ export interface Adapters {
   tokenStore: TokenStore;
   location: LocationProvider;
   photoPicker: PhotoPicker;
+  photoStore: PhotoStore;
   files: FileTransfer;
   DatePicker: ComponentType<DatePickerProps>;
   /** Fills its parent, loops, and has no controls. */

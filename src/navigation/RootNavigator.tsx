@@ -3,6 +3,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useState, type ReactNode } from 'react';
 
 import { useSessionSync } from '@/features/auth/hooks/useSessionSync';
+import { useDraftSync } from '@/features/report-draft/hooks/useDraftSync';
 import { createPersistOptions, queryClient } from '@/lib/queryCache';
 import { useSessionStore } from '@/lib/session';
 import { SessionContext, useSession } from '@/lib/SessionContext';
@@ -14,6 +15,7 @@ function SignedInApp(): ReactNode {
   const { user, role } = useSession();
   const [persistOptions] = useState(() => createPersistOptions(user.id));
   useSessionSync();
+  useDraftSync();
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
       {user.phone === null ? (

@@ -15,7 +15,7 @@ type QueryState = Pick<UseQueryResult, 'error' | 'isPaused' | 'isFetching'> & {
   refetch: () => unknown;
 };
 
-function isNotFound(error: Error | null): boolean {
+export function isNotFound(error: Error | null): boolean {
   // A malformed id in a deep link gives a 422.
   return error instanceof ApiError && (error.status === 404 || error.status === 422);
 }

@@ -20,7 +20,13 @@ import {
 } from '@/shared/components';
 import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
 
-import { applicationSchema, splitPincodes, toApplicationInput, type ApplicationInput, type ApplicationValues } from '../applicationSchema';
+import {
+  applicationSchema,
+  splitPincodes,
+  toApplicationInput,
+  type ApplicationInput,
+  type ApplicationValues,
+} from '../applicationSchema';
 import { getApplicationStage } from '../applicationStage';
 import { ID_UPLOAD_MUTATION_KEY, IdDocumentField } from './IdDocumentField';
 import { useSaveOwnProfile } from '../hooks/useOwnProfile';

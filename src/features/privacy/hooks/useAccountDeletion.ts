@@ -2,9 +2,11 @@ import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanst
 
 import { getDeletionEffects, requestDeletion, type DeletionEffects } from '@/api/generated';
 import { signOut } from '@/features/auth/account';
+import { deleteUserDrafts } from '@/features/report-draft/draftStore';
 import { formatDate } from '@/lib/dates';
 import { i18n } from '@/lib/i18n';
 import { useApiQuery } from '@/lib/queries';
+import { useSession } from '@/lib/SessionContext';
 import { showToast } from '@/lib/toast';
 
 export function useDeletionEffects(): UseQueryResult<DeletionEffects> {
@@ -14,12 +16,14 @@ export function useDeletionEffects(): UseQueryResult<DeletionEffects> {
   });
 }
 
-async function deleteAccount(): Promise<void> {
+async function deleteAccount(userId: string): Promise<void> {
   const { data } = await requestDeletion();
   showToast(i18n.t('privacy.deletion.done', { date: formatDate(data.purgeDate, 'long') }));
   await signOut();
+  await deleteUserDrafts(userId);
 }
 
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
-  return useMutation({ mutationFn: deleteAccount });
+  const { user } = useSession();
+  return useMutation({ mutationFn: () => deleteAccount(user.id) });
 }

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { signOut } from '@/features/auth/account';
+import { UnsentReportsWarning } from '@/features/report-draft/components/UnsentReportsWarning';
 import { ConfirmSheet, ListRow } from '@/shared/components';
 
 export function SignOutRow(): ReactNode {
@@ -22,7 +23,9 @@ export function SignOutRow(): ReactNode {
           confirmLabel={t('profile.signOut')}
           onConfirm={() => void signOut()}
           onClose={() => setIsConfirming(false)}
-        />
+        >
+          <UnsentReportsWarning />
+        </ConfirmSheet>
       )}
     </>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SupportRow } from '@/features/support/components/SupportRow';
+import { ApplicationRow } from '@/features/jobs/components/ApplicationRow';
 import { formatPhone, joinParts } from '@/lib/format';
 import { useSession } from '@/lib/SessionContext';
 import { Avatar, Card, Column, ListRow, Row, Screen, TabHeader, Text } from '@/shared/components';
@@ -51,6 +52,7 @@ export function ProfileScreen(): ReactNode {
           subtitle={t('profile.editHint')}
           onPress={() => navigation.navigate('EditProfile')}
         />
+        {role === 'provider' && <ApplicationRow />}
         <LanguageRow />
         {role === 'provider' && <SupportRow />}
       </Card>
