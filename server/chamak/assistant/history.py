@@ -6,8 +6,10 @@ from uuid import UUID
 from sqlalchemy import Select, select, tuple_
 
 from chamak.assistant.models import ChatMessage
+from chamak.assistant.schemas import ChatMessageResponse
 from chamak.context import UserContext
 from chamak.core.errors import InvalidInputError
+from chamak.core.pagination import Page, PageQuery, fetch_page
 
 CHAT_ORDER = (ChatMessage.created_at, ChatMessage.number)
 
@@ -28,3 +30,12 @@ async def list_recent_messages(
         statement = statement.where(tuple_(*CHAT_ORDER) <= (last.created_at, last.number))
     newest_first = statement.order_by(*(column.desc() for column in CHAT_ORDER)).limit(limit)
     return (await context.db.scalars(newest_first)).all()[::-1]
+
+
+async def list_chat_messages(context: UserContext, query: PageQuery) -> Page[ChatMessageResponse]:
+    """Newest first."""
+    rows, next_cursor = await fetch_page(
+        context.db, select_chat(context.user_id), query, CHAT_ORDER, descending=True
+    )
+    items = [ChatMessageResponse.model_validate(row.ChatMessage) for row in rows]
+    return Page(items=items, next_cursor=next_cursor)
