@@ -1,6 +1,7 @@
 """Every router of the API."""
 
 from chamak.accounts.router import router as accounts_router
+from chamak.assistant.router import router as assistant_router
 from chamak.bookings.router import router as bookings_router
 from chamak.business.router import router as business_router
 from chamak.catalogue.router import router as catalogue_router
@@ -26,6 +27,7 @@ from chamak.uploads.router import router as uploads_router
 
 ROUTERS = [
     accounts_router,
+    assistant_router,
     bookings_router,
     business_router,
     catalogue_router,

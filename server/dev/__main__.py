@@ -14,9 +14,11 @@ from sqlalchemy import func, inspect, make_url, select
 
 from chamak.accounts.admins import grant_admin_role
 from chamak.accounts.models import User
+from chamak.assistant.engines import create_assistant_engine
 from chamak.migrations import upgrade_database
 from dev import databases
 from dev.app import create_dev_app, create_dev_settings
+from dev.assistant import SwitchableAssistant
 from dev.fakes import DEV_TOKEN_PREFIX, FakeAdapters
 from dev.sample_data import load_sample_data
 from dev.scenarios import ADMIN_EMAIL
@@ -48,7 +50,8 @@ def serve_database(database_url: str, storage_directory: Path, host: str, *, emp
     if host == "0.0.0.0":
         print("It accepts test logins from your local network, for your phone.", flush=True)
     settings = create_dev_settings(database_url, storage_directory, run_jobs=True)
-    app = create_dev_app(settings, FakeAdapters())
+    assistant = SwitchableAssistant(create_assistant_engine(settings))
+    app = create_dev_app(settings, FakeAdapters(assistant=assistant))
     uvicorn.run(app, host=host, port=port, log_level="warning", timeout_graceful_shutdown=2)
 
 

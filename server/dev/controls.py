@@ -5,6 +5,7 @@ from pydantic import AwareDatetime
 
 from chamak.core.schemas import ApiModel
 from chamak.scheduler import JOB_INTERVALS
+from dev.assistant import ENGINES_BY_MODE, AssistantMode
 from dev.fakes import FakeAdapters
 
 router = APIRouter(prefix="/dev", include_in_schema=False)
@@ -14,9 +15,18 @@ class ClockRequest(ApiModel):
     now: AwareDatetime | None
 
 
+class AssistantRequest(ApiModel):
+    mode: AssistantMode
+
+
 def get_fake_adapters(request: Request) -> FakeAdapters:
     adapters: FakeAdapters = request.app.state.runtime.adapters
     return adapters
+
+
+@router.put("/assistant", status_code=204)
+async def set_assistant_mode(request: Request, body: AssistantRequest) -> None:
+    get_fake_adapters(request).assistant.engine = ENGINES_BY_MODE[body.mode]
 
 
 @router.put("/clock", status_code=204)

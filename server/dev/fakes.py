@@ -8,6 +8,7 @@ from chamak.accounts.identity import Identity
 from chamak.adapters import Adapters
 from chamak.core.errors import UnauthorizedError
 from chamak.emails.mailer import Email
+from dev.assistant import SwitchableAssistant
 
 DEV_TOKEN_PREFIX = "dev:"
 
@@ -42,6 +43,7 @@ class FakeMailer:
 
 @dataclass(frozen=True)
 class FakeAdapters(Adapters):
+    assistant: SwitchableAssistant = field(default_factory=SwitchableAssistant)
     clock: AdjustableClock = field(default_factory=AdjustableClock)
     identity_verifier: FakeIdentityVerifier = field(default_factory=FakeIdentityVerifier)
     mailer: FakeMailer = field(default_factory=FakeMailer)

@@ -75,7 +75,9 @@ def format_amount(rupees: int) -> str:
     return format_decimal(rupees, locale="en_IN")
 
 
-def describe_price(service: ServiceResponse, capacity_kw: Decimal | None, language: Language) -> str:
+def describe_price(
+    service: ServiceResponse, capacity_kw: Decimal | None, language: Language
+) -> str:
     quote = calculate_quote(service.base_price, service.per_kw_price, capacity_kw or Decimal(0))
     return translate_message(
         "assistant_quote" if capacity_kw else "assistant_price",

@@ -2,7 +2,13 @@
 
 from dataclasses import dataclass
 
-from chamak.assistant.lexicon import DATA_DIRECTORY, LEXICON, OTHER_OBJECT, read_data_file
+from chamak.assistant.lexicon import (
+    ANCHOR_CONCEPTS,
+    DATA_DIRECTORY,
+    LEXICON,
+    OTHER_OBJECT,
+    read_data_file,
+)
 from chamak.core.messages import Language
 
 ACUTE_HAZARDS = {"shock", "fire"}
@@ -39,6 +45,6 @@ SAFETY_ANSWER = Answer("safety", SAFETY_DATA["title"], SAFETY_DATA["text"], ques
 def is_safety_question(question: str) -> bool:
     """Shock and fire always count. Breakage does not when it concerns, say, a phone's glass."""
     terms = LEXICON.extract_terms(question)
-    if OTHER_OBJECT in terms and terms.isdisjoint({"panel", "inverter", *ACUTE_HAZARDS}):
+    if OTHER_OBJECT in terms and terms.isdisjoint(ANCHOR_CONCEPTS | ACUTE_HAZARDS):
         return False
     return any(terms.issuperset(group) for group in SAFETY_DATA["concept_groups"])

@@ -41,6 +41,10 @@ def read_data_file(path: Path) -> dict[str, Any]:
 
 
 VOCABULARY = read_data_file(DATA_DIRECTORY / "vocabulary.toml")
+ANCHOR_CONCEPTS = frozenset(VOCABULARY["anchor_concepts"].split())
+CONTEXT_CONCEPTS = frozenset(VOCABULARY["context_concepts"].split())
+FUNCTION_CONCEPTS = frozenset(VOCABULARY["function_concepts"].split())
+GENERAL_CONCEPTS = frozenset(VOCABULARY["general_concepts"].split()) | FUNCTION_CONCEPTS
 WORD_LISTS: dict[str, dict[str, str]] = {
     name: VOCABULARY[name] for name in (FILLER, OTHER_TOPIC, OTHER_OBJECT)
 } | read_data_file(DATA_DIRECTORY / "synonyms.toml")
@@ -80,7 +84,8 @@ class Lexicon:
             # Only an exact spelling marks a question as off topic.
             if concept not in (OTHER_TOPIC, OTHER_OBJECT):
                 concepts_by_sound[build_sound_key(word)].add(concept)
-                self.words_by_initial[word[0]].append(word)
+                if len(word) >= MIN_LENGTH_FOR_ONE_TYPO:
+                    self.words_by_initial[word[0]].append(word)
         self.sounds = {
             key: concepts.pop()
             for key, concepts in concepts_by_sound.items()
@@ -97,12 +102,12 @@ class Lexicon:
     def find_misspelled_concept(self, word: str) -> str | None:
         if concept := self.sounds.get(build_sound_key(word)):
             return concept
-        if len(word) < MIN_LENGTH_FOR_ONE_TYPO:
-            return None
         max_typos = 2 if len(word) >= MIN_LENGTH_FOR_TWO_TYPOS else 1
         candidates = self.words_by_initial.get(word[0], [])
         for base in list_base_forms(word):
-            match = process.extractOne(base, candidates, scorer=OSA.distance, score_cutoff=max_typos)
+            match = process.extractOne(
+                base, candidates, scorer=OSA.distance, score_cutoff=max_typos
+            )
             if match:
                 return self.find_exact_concept(match[0])
         return None

@@ -1,4 +1,7 @@
-"""The daily limit. A question reserves an answer before the engine runs, and frees it on failure."""
+"""The daily limit.
+
+A question reserves an answer before the engine runs, and a failure frees it.
+"""
 
 from datetime import datetime, time, timedelta
 from uuid import uuid4

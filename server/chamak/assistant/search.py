@@ -8,20 +8,19 @@ from math import hypot, log
 
 from chamak.assistant.knowledge import ANSWERS, Answer
 from chamak.assistant.lexicon import (
+    ANCHOR_CONCEPTS,
+    CONTEXT_CONCEPTS,
+    FUNCTION_CONCEPTS,
+    GENERAL_CONCEPTS,
     LEXICON,
     OTHER_OBJECT,
     OTHER_TOPIC,
     UNLISTED_PREFIX,
-    VOCABULARY,
 )
 
 Terms = frozenset[str]
 Vector = dict[str, float]
 
-ANCHOR_CONCEPTS = frozenset(VOCABULARY["anchor_concepts"].split())
-CONTEXT_CONCEPTS = frozenset(VOCABULARY["context_concepts"].split())
-FUNCTION_CONCEPTS = frozenset(VOCABULARY["function_concepts"].split())
-GENERAL_CONCEPTS = frozenset(VOCABULARY["general_concepts"].split()) | FUNCTION_CONCEPTS
 SUBJECT_CONCEPTS = frozenset({"panel", "system"})
 
 # The values below are tuned with `python -m benchmarks.assistant`.
@@ -99,7 +98,9 @@ class AnswerIndex:
         # A term's weight falls with the number of answers that depend on it.
         spread: Counter[str] = Counter()
         for frequency in frequencies:
-            spread.update({term: min(1, share / TYPICAL_SHARE) for term, share in frequency.items()})
+            spread.update(
+                {term: min(1, share / TYPICAL_SHARE) for term, share in frequency.items()}
+            )
         self.weights = {
             term: log(1 + len(answers) / max(count, 1))
             * (FUNCTION_WEIGHT if term in FUNCTION_CONCEPTS else 1)
@@ -108,7 +109,10 @@ class AnswerIndex:
         self.examples = [list(map(self.build_vector, examples)) for examples in example_terms]
         self.profiles = [
             normalize_vector(
-                {term: self.weights[term] * share**PROFILE_EXPONENT for term, share in shares.items()}
+                {
+                    term: self.weights[term] * share**PROFILE_EXPONENT
+                    for term, share in shares.items()
+                }
             )
             for shares in frequencies
         ]
@@ -120,7 +124,9 @@ class AnswerIndex:
         shares = {term: count / len(examples) for term, count in counts.items()}
         for term in extract_answer_terms(answer):
             is_concept = not term.startswith(UNLISTED_PREFIX)
-            shares[term] = shares.get(term, 0) + (TEXT_CONCEPT_SHARE if is_concept else TEXT_WORD_SHARE)
+            shares[term] = shares.get(term, 0) + (
+                TEXT_CONCEPT_SHARE if is_concept else TEXT_WORD_SHARE
+            )
         return shares
 
     def build_vector(self, terms: Terms) -> Vector:

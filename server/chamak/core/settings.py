@@ -2,7 +2,7 @@
 
 from typing import Annotated, Literal
 
-from pydantic import EmailStr, Field, SecretStr, ValidationInfo, field_validator
+from pydantic import EmailStr, Field, HttpUrl, SecretStr, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -24,6 +24,10 @@ class Settings(DatabaseSettings):
     google_client_ids: Annotated[list[str], NoDecode]
     storage_url: str
     run_jobs: bool = True
+    # The base URL of an OpenAI-compatible API, such as http://models.internal:8080/v1.
+    assistant_url: HttpUrl | None = None
+    assistant_model: str = "default"
+    assistant_api_key: SecretStr = SecretStr("")
     smtp_host: str = ""
     smtp_port: int = 587
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"

@@ -1,4 +1,4 @@
-"""Tickets in every status."""
+"""Tickets in every status, and a chat with the assistant."""
 
 from dev import scenarios
 from dev.pictures import create_roof_photo
@@ -49,6 +49,8 @@ def create_homeowner_tickets(sample: SampleAccounts) -> None:
 
 def create_sample_tickets(sample: SampleAccounts) -> None:
     create_homeowner_tickets(sample)
+    for question in ("Can I wash the panels at noon?", "बोरवेल का पानी चलेगा?"):
+        sample.homeowner.fetch_json("POST", "/assistant", {"text": question})
     sample.set_clock(-1, 16, 5)
     create_ticket(
         sample.organisation,

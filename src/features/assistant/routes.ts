@@ -1,3 +1,9 @@
 import type { FeatureRoutes } from '@/navigation/routes';
 
-export const assistantRoutes: FeatureRoutes = {};
+import { AssistantScreen } from './screens/AssistantScreen';
+
+export const assistantRoutes: FeatureRoutes = {
+  screens: [
+    { name: 'Assistant', component: AssistantScreen, roles: ['customer'], path: 'assistant' },
+  ],
+};

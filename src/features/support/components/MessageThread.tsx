@@ -15,7 +15,7 @@ interface ThreadMessage {
 interface MessageThreadProps<Message> {
   /** Its messages are sorted newest first. */
   query: PagedQuery<Message>;
-  renderMessage: (message: Message) => ReactNode;
+  renderMessage: (message: Message, olderMessage: Message | undefined) => ReactNode;
   /** Above the oldest message. */
   start?: ReactNode;
   /** Below the newest message. */
@@ -64,7 +64,7 @@ export function MessageThread<Message extends ThreadMessage>({
             {formatRelativeDate(date)}
           </Text>
         )}
-        {props.renderMessage(message)}
+        {props.renderMessage(message, olderMessage)}
       </Column>
     );
   };

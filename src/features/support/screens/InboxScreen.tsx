@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TicketStatus } from '@/api/generated';
+import { NotificationBell } from '@/features/notifications/components/NotificationBell';
 import { EmptyState, FilterChips, ListScreen, PagedList, TabHeader } from '@/shared/components';
 
 import { TicketCard } from '../components/TicketCard';
@@ -23,6 +24,7 @@ export function InboxScreen(): ReactNode {
           <TabHeader
             title={t('support.inbox.title')}
             subtitle={t(`support.inbox.order.${status}`)}
+            action={<NotificationBell />}
           />
           <FilterChips options={options} value={status} onChange={setStatus} />
         </>
