@@ -3,8 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useSession } from '@/lib/SessionContext';
 import type { ScreenProps } from '@/navigation/routes';
-import { BackHeader, Column, QueryContent, Screen, SkeletonBlock } from '@/shared/components';
+import {
+  BackHeader,
+  Button,
+  Column,
+  QueryContent,
+  Screen,
+  SkeletonBlock,
+} from '@/shared/components';
 
 import { Article } from '../components/Article';
 import { useContent } from '../hooks/useContent';
@@ -23,8 +31,9 @@ function ArticleSkeleton(): ReactNode {
   );
 }
 
-export function ArticleScreen({ route }: ScreenProps<'Article'>): ReactNode {
+export function ArticleScreen({ navigation, route }: ScreenProps<'Article'>): ReactNode {
   const { t } = useTranslation();
+  const { user } = useSession();
   const query = useContent(route.params.contentId);
   return (
     <Screen header={<BackHeader title={t('common.tabs.Learn')} />} onRefresh={query.refetch}>
@@ -50,6 +59,14 @@ export function ArticleScreen({ route }: ScreenProps<'Article'>): ReactNode {
           />
         )}
       </QueryContent>
+      {query.isSuccess && user.role === 'customer' && (
+        <Button
+          variant="secondary"
+          icon="chatbubble-ellipses-outline"
+          label={t('learn.askAssistant')}
+          onPress={() => navigation.navigate('Assistant')}
+        />
+      )}
     </Screen>
   );
 }
