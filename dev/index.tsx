@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { createApp } from '@/createApp';
 
+import { fakePushAdapters } from './fakePush';
 import { LoginPicker, testIdentity } from './LoginPicker';
 
 /* eslint-disable @typescript-eslint/no-require-imports -- each module throws on the other platform */
@@ -13,7 +14,7 @@ const { platformAdapters } =
     : (require('./phoneAdapters') as typeof import('./phoneAdapters'));
 /* eslint-enable @typescript-eslint/no-require-imports */
 
-const App = createApp({ ...platformAdapters, identity: testIdentity });
+const App = createApp({ ...platformAdapters, ...fakePushAdapters, identity: testIdentity });
 
 function DevApp(): ReactNode {
   return (

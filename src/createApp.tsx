@@ -12,6 +12,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Adapters } from '@/adapters/types';
+import { syncPushesInBackground } from '@/features/notifications/pushSync';
 import { installAdapters } from '@/lib/adapters';
 import { monitorConnectivity } from '@/lib/connectivity';
 import { configureApiClient } from '@/lib/http';
@@ -24,7 +25,7 @@ const FONTS = { PlusJakartaSans_500Medium, PlusJakartaSans_700Bold, PlusJakartaS
 
 function monitorAppFocus(): () => void {
   const subscription = AppState.addEventListener('change', (state) =>
-    focusManager.setFocused(state === 'active'),
+    focusManager.setFocused(state !== 'background'),
   );
   return () => subscription.remove();
 }
@@ -59,6 +60,7 @@ function App({ children }: PropsWithChildren): ReactNode {
 export function createApp(adapters: Adapters): typeof App {
   installAdapters(adapters);
   configureApiClient(adapters.apiUrl);
+  adapters.backgroundTask.defineTask(syncPushesInBackground);
   void SplashScreen.preventAutoHideAsync();
   return App;
 }

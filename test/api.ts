@@ -46,6 +46,7 @@ export function resetApi() {
   handlers = new Map();
   isReachable = true;
   mockRoute('GET /health', { status: 'ok' });
+  mockRoute('GET /notifications/unread-count', { count: 0 });
   mockRoute('GET /settings', PUBLIC_SETTINGS);
 }
 

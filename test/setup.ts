@@ -3,6 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, cleanup, configure } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { i18n } from '@/lib/i18n';
 import { queryClient } from '@/lib/queryCache';
@@ -10,6 +11,7 @@ import { useSessionStore } from '@/lib/session';
 import { hideToast } from '@/lib/toast';
 
 import { resetApi } from './api';
+import { FakeWebSocket } from './FakeWebSocket';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -44,6 +46,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+globalThis.WebSocket = FakeWebSocket;
 configure({ asyncUtilTimeout: 10_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
 
@@ -51,6 +54,9 @@ beforeEach(() => {
   // 10:00 on Sunday 10 January 2027 in India.
   jest.useFakeTimers({ now: new Date('2027-01-10T04:30Z') });
   resetApi();
+  FakeWebSocket.instances = [];
+  jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
 });
 
 afterEach(async () => {

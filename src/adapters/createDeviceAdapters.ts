@@ -1,5 +1,7 @@
+import { deviceBackgroundTask } from './deviceBackgroundTask';
 import { createGoogleIdentity } from './googleIdentity';
 import { hardwareAdapters } from './hardwareAdapters';
+import { createNotifeeAdapters } from './notifeePush';
 import type { Adapters } from './types';
 
 // Expo inlines a variable only where it is written out as `process.env.NAME`.
@@ -16,6 +18,8 @@ export function createDeviceAdapters(): Adapters {
   );
   return {
     ...hardwareAdapters,
+    ...createNotifeeAdapters(),
+    backgroundTask: deviceBackgroundTask,
     apiUrl: apiUrl.replace(/\/$/, ''),
     identity: createGoogleIdentity(webClientId, process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID),
   };

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { NotificationType } from '@/api/generated';
+
 export interface LocalFile {
   uri: string;
   name: string;
@@ -87,6 +89,48 @@ export interface ReelPlayerProps extends ReelPlayback {
   onEvent: (event: ReelEvent) => void;
 }
 
+/** What a tap on a notification opens. */
+export interface PushSubject {
+  type: NotificationType;
+  subjectId: string | null;
+  /** The inbox entry that the tap marks as read. */
+  notificationId?: number;
+}
+
+/** A message replaces an earlier one with the same `id`. */
+export interface PushMessage {
+  id: string;
+  title: string;
+  body: string;
+  subject: PushSubject;
+}
+
+export interface PushGateway {
+  /** Resolves to this installation's token. */
+  register(userId: string): Promise<string>;
+  /** The phone shows the reminder at `fireAtMs`, also while the app is closed. */
+  schedule(reminder: PushMessage & { fireAtMs: number }): Promise<void>;
+  /** Reports each tap, including the one that launched the app. Returns the unsubscriber. */
+  onReceive(handler: (subject: PushSubject) => void): () => void;
+}
+
+export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
+
+export interface NotificationCenter {
+  getPermission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
+  display(message: PushMessage): Promise<void>;
+  cancelScheduled(id: string): Promise<void>;
+  /** Removes the displayed notifications and the scheduled ones. */
+  cancelAll(): Promise<void>;
+}
+
+export interface BackgroundTask {
+  /** Must run at start-up, because the system can launch the app without rendering it. */
+  defineTask(runTask: () => Promise<void>): void;
+  registerTask(): Promise<void>;
+}
+
 export interface Adapters {
   apiUrl: string;
   identity: IdentityProvider;
@@ -95,6 +139,9 @@ export interface Adapters {
   photoPicker: PhotoPicker;
   photoStore: PhotoStore;
   files: FileTransfer;
+  push: PushGateway;
+  notifications: NotificationCenter;
+  backgroundTask: BackgroundTask;
   DatePicker: ComponentType<DatePickerProps>;
   /** Fills its parent, loops, and has no controls. */
   ReelPlayer: ComponentType<ReelPlayerProps>;

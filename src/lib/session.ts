@@ -6,6 +6,7 @@ import { create } from 'zustand';
 import type { Role, SessionResponse, UserResponse } from '@/api/generated';
 
 import { getAdapters } from './adapters';
+import { clearPushes } from './pushRecord';
 import { clearQueryCache } from './queryCache';
 
 const USER_STORAGE_KEY = 'session-user';
@@ -57,6 +58,7 @@ export async function clearSession(): Promise<void> {
   useSessionStore.setState({ session: null });
   await Promise.all([
     clearQueryCache(session.user.id),
+    clearPushes(),
     AsyncStorage.removeItem(USER_STORAGE_KEY),
     getAdapters().tokenStore.deleteToken(),
   ]);

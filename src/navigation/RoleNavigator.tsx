@@ -1,9 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ComponentType, type ReactNode } from 'react';
+import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
 
 import type { Role } from '@/api/generated';
+import { LiveUpdates } from '@/features/notifications/components/LiveUpdates';
 
 import { createLinking } from './linking';
 import { navigationRef } from './navigationRef';
@@ -32,14 +33,21 @@ function TabNavigator({ tabs }: { tabs: TabDefinition[] }): ReactNode {
 export function RoleNavigator({ role }: { role: Role }): ReactNode {
   const routes = useMemo(() => getRoleRoutes(role), [role]);
   const linking = useMemo(() => createLinking(routes), [routes]);
+  const [isReady, setIsReady] = useState(false);
   return (
-    <NavigationContainer ref={navigationRef} linking={linking} theme={navigationTheme}>
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={navigationTheme}
+      onReady={() => setIsReady(true)}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs">{() => <TabNavigator tabs={routes.tabs} />}</Stack.Screen>
         {routes.screens.map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component as ComponentType} />
         ))}
       </Stack.Navigator>
+      {isReady && <LiveUpdates />}
     </NavigationContainer>
   );
 }

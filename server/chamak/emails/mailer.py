@@ -2,7 +2,9 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from email.charset import Charset
 from io import BytesIO
+from itertools import repeat
 from typing import Protocol
 
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
@@ -13,6 +15,7 @@ from chamak.core.settings import Settings
 from chamak.documents.responses import PDF_MEDIA_TYPE, PdfFile
 
 SMTP_TIMEOUT_SECONDS = 20
+MAX_ENCODED_WORD_LENGTH = 66
 
 
 @dataclass(frozen=True)
@@ -30,6 +33,12 @@ class Mailer(Protocol):
 def build_upload_file(attachment: PdfFile) -> UploadFile:
     headers = Headers({"content-type": PDF_MEDIA_TYPE})
     return UploadFile(BytesIO(attachment.content), filename=attachment.name, headers=headers)
+
+
+def encode_subject(subject: str) -> str:
+    """Encode `subject` by RFC 2047, so that an encoded word typed by a user stays literal."""
+    words = Charset("utf-8").header_encode_lines(subject, repeat(MAX_ENCODED_WORD_LENGTH))
+    return " ".join(filter(None, words))
 
 
 class SmtpMailer:
@@ -53,7 +62,7 @@ class SmtpMailer:
         # The body is plain text, so markup that a user typed is never interpreted.
         message = MessageSchema(
             recipients=[NameEmail("", email.address)],
-            subject=email.subject,
+            subject=encode_subject(email.subject),
             body=email.body,
             subtype=MessageType.plain,
             attachments=[build_upload_file(attachment) for attachment in email.attachments],

@@ -2,6 +2,7 @@
 
 from chamak.accounts.models import User
 from chamak.context import UserContext
+from chamak.notifications.provider_events import announce_application, describe_review
 from chamak.providers.models import ProviderProfile, ProviderStatus
 from chamak.providers.schemas import ProviderApplication
 from chamak.uploads.models import UploadPurpose
@@ -39,6 +40,7 @@ async def save_application(context: UserContext, body: ProviderApplication) -> P
     )
     profile = stored_profile or ProviderProfile(user_id=context.user_id)
     previous_document_ids = profile.document_ids
+    previous_review = describe_review(profile)
     if body.id_document_id not in previous_document_ids:
         await attach_uploads(
             context, [body.id_document_id], UploadPurpose.ID_DOCUMENT, field="idDocumentId"
@@ -52,4 +54,5 @@ async def save_application(context: UserContext, body: ProviderApplication) -> P
     context.db.add(profile)
     await context.db.flush()
     await detach_uploads(context, previous_document_ids - profile.document_ids)
+    await announce_application(context, profile, previous_review)
     return profile

@@ -8,6 +8,7 @@ from chamak.bookings.models import IS_ACTIVE, Booking, BookingEventType, Booking
 from chamak.bookings.transitions import apply_transition
 from chamak.context import UserContext
 from chamak.core.errors import ConflictError, InvalidInputError, NotFoundError
+from chamak.notifications.provider_events import announce_decision
 from chamak.providers.models import ProviderProfile, ProviderStatus
 from chamak.providers.queries import IS_CURRENT_PROVIDER
 from chamak.providers.schemas import ReviewedProfile, ReviewRequest
@@ -65,9 +66,12 @@ async def approve_provider(
 ) -> ProviderProfile:
     """Verify an applicant or a rejected provider, or accept a verified provider's changes."""
     profile = await lock_profile(context, user_id, body.expected)
+    is_repeated = profile.status is ProviderStatus.VERIFIED and not profile.has_pending_changes
     await close_pending_changes(context, profile, accept=True)
     profile.status = ProviderStatus.VERIFIED
     profile.review_note = body.note
+    if not is_repeated:
+        await announce_decision(context, profile, is_approved=True)
     return profile
 
 
@@ -80,6 +84,7 @@ async def reject_provider(
     await close_pending_changes(context, profile, accept=False)
     profile.status = ProviderStatus.REJECTED
     await unassign_provider_jobs(context, user_id)
+    await announce_decision(context, profile, is_approved=False)
     return profile
 
 
@@ -92,4 +97,5 @@ async def decline_changes(
         raise ConflictError("provider_has_no_changes")
     profile.review_note = require_note(body)
     await close_pending_changes(context, profile, accept=False)
+    await announce_decision(context, profile, is_approved=False)
     return profile

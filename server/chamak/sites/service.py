@@ -9,6 +9,7 @@ from chamak.context import UserContext
 from chamak.core.errors import ConflictError, InvalidInputError, NotFoundError
 from chamak.core.idempotency import compute_request_digest, find_retried_id
 from chamak.core.states import State, find_pincode_state
+from chamak.live.events import BOOKING_TOPICS, publish_change
 from chamak.providers.models import ProviderProfile
 from chamak.reminders.service import delete_site_reminders, move_site_reminders
 from chamak.sites.listing import build_ownership_condition
@@ -55,6 +56,7 @@ async def create_site(context: UserContext, body: SiteCreate) -> Site:
     )
     check_gps_point(site.lat, site.lng)
     context.db.add(site)
+    await publish_change(context, ["home", "sites"], user_ids=[context.user_id])
     return site
 
 
@@ -80,9 +82,14 @@ async def update_site(context: UserContext, site_id: UUID, body: SiteUpdate) -> 
         if value is not None or name in OptionalSiteFields.model_fields:
             setattr(site, name, value)
     check_gps_point(site.lat, site.lng)
-    await context.db.execute(
-        update(Booking).where(Booking.site_id == site.id, IS_ACTIVE).values(copy_site_fields(site))
+    provider_ids = await context.db.scalars(
+        update(Booking)
+        .where(Booking.site_id == site.id, IS_ACTIVE)
+        .values(copy_site_fields(site))
+        .returning(Booking.provider_id)
     )
+    user_ids = [context.user_id, *filter(None, provider_ids)]
+    await publish_change(context, BOOKING_TOPICS, user_ids=user_ids, to_admins=True)
     if body.cleaning_interval_days:
         await move_site_reminders(context, site)
     return site
@@ -100,3 +107,4 @@ async def delete_site(context: UserContext, site_id: UUID) -> None:
         raise ConflictError("site_has_active_bookings", references=", ".join(references))
     site.deleted_at = context.now
     await delete_site_reminders(context, site)
+    await publish_change(context, BOOKING_TOPICS, user_ids=[context.user_id])

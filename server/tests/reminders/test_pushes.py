@@ -4,7 +4,9 @@ import asyncio
 from datetime import date, timedelta
 
 import pytest
+from sqlalchemy import select
 
+from chamak.notifications.models import Notification
 from chamak.reminders import jobs
 from chamak.reminders.models import Reminder
 from chamak.runtime import Runtime
@@ -194,3 +196,11 @@ def test_schedule_holds_nearest_40_pushes(customer, add_reminder):
 
 def test_schedule_excludes_reminders_of_another_customer(other_customer, reminder):
     assert list_schedule(other_customer) == []
+
+
+def test_deleted_account_gets_no_push(db, customer, reminder, run_job_at):
+    customer.fetch_json("POST", "/me/deletion")
+
+    run_job_at(DUE_TIME)
+
+    assert db.scalars(select(Notification).filter_by(type="reminder")).all() == []

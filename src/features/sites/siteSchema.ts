@@ -28,6 +28,8 @@ const capacitySchema = z.string().check(
   }),
 );
 
+export const cleaningIntervalSchema = createIntegerSchema(8, 365);
+
 export const siteSchema = z.object({
   name: createRequiredTextSchema(120),
   type: z.enum(SiteType),
@@ -39,7 +41,7 @@ export const siteSchema = z.object({
   state: z.custom<State | null>(),
   lat: z.nullable(z.number()),
   lng: z.nullable(z.number()),
-  cleaningIntervalDays: createIntegerSchema(8, 365),
+  cleaningIntervalDays: cleaningIntervalSchema,
   contactName: createOptionalTextSchema(120),
   contactPhone: optionalPhoneSchema,
   accessNotes: createOptionalTextSchema(500),

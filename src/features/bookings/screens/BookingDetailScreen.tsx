@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { BookingDetail, RatingResponse } from '@/api/generated';
 import { PaymentCard } from '@/features/billing/components/PaymentCard';
 import { ShareDocumentsButton } from '@/features/billing/components/ShareDocumentsButton';
+import { PermissionPrompt } from '@/features/notifications/components/PermissionPrompt';
 import { formatRelativeDate } from '@/lib/dates';
 import { joinParts } from '@/lib/format';
 import type { ScreenProps } from '@/navigation/routes';
@@ -85,6 +86,7 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): Re
             )}
             <BookingTitle booking={booking} />
             <BookingTimeline booking={booking} />
+            {justConfirmed && <PermissionPrompt />}
             {booking.report && (
               <ReportView
                 report={booking.report}

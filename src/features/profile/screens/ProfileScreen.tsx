@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NotificationRows } from '@/features/notifications/components/NotificationRows';
 import { SupportRow } from '@/features/support/components/SupportRow';
 import { ApplicationRow } from '@/features/jobs/components/ApplicationRow';
 import { formatPhone, joinParts } from '@/lib/format';
@@ -54,6 +55,7 @@ export function ProfileScreen(): ReactNode {
         />
         {role === 'provider' && <ApplicationRow />}
         <LanguageRow />
+        <NotificationRows />
         {role === 'provider' && <SupportRow />}
       </Card>
       <Card>

@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { OfflinePrefetch } from './OfflinePrefetch';
+import { useLiveSocket, usePushes } from '../hooks/useLiveUpdates';
+
+/** Draws nothing. Mount it once the navigator is ready, so that a tap can open its subject. */
+export function LiveUpdates(): ReactNode {
+  const hasSocketSettled = useLiveSocket();
+  usePushes();
+  // A new connection refetches every query in use, which would repeat an earlier prefetch.
+  return hasSocketSettled ? <OfflinePrefetch /> : null;
+}
