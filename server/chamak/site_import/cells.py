@@ -16,14 +16,15 @@ DIGIT_STRING_FIELDS = {"pincode", "contact_phone"}
 
 MAX_CELL_LENGTH = 1000
 EMPTY_MARKERS = {"", "-", "–", "—", "na", "n/a", "n.a.", "nil", "none", "null"}
+INVISIBLE_PATTERN = re.compile(r"[\x00-\x08\x0e-\x1b\u200b\ufeff]")
 FORMULA_ERROR_PATTERN = re.compile(r"#(N/A|NAME\?|(REF|VALUE|NUM|NULL|DIV/0|SPILL)!)")
 # A spreadsheet saves "?" for each character that the file's encoding lacks.
 LOST_TEXT_PATTERN = re.compile(r"\?{3}|\ufffd")
 
 
 def clean_text(cell: Cell) -> str:
-    """Collapse whitespace. A marker such as "N/A" becomes empty."""
-    text = " ".join(str(cell).split()).strip("\u200b\ufeff")
+    """Drop invisible characters and collapse whitespace. A marker such as "N/A" becomes empty."""
+    text = " ".join(INVISIBLE_PATTERN.sub("", str(cell)).split())
     return "" if text.casefold() in EMPTY_MARKERS else text
 
 

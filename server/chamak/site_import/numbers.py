@@ -1,6 +1,7 @@
 """Reads numbers whose decimal mark can be a point or a comma."""
 
 import re
+import unicodedata
 from collections.abc import Iterable
 
 from chamak.core.fields import normalize_numeric_text
@@ -16,7 +17,7 @@ GROUP_SEPARATORS = {".": ",", ",": "."}
 
 def list_readings(text: str) -> dict[str, str]:
     """Return `text` as a plain decimal under each decimal mark for which it is well formed."""
-    number = UNIT_PATTERN.sub("", normalize_numeric_text(text))
+    number = UNIT_PATTERN.sub("", normalize_numeric_text(unicodedata.normalize("NFKC", text)))
     return {
         mark: number.replace(GROUP_SEPARATORS[mark], "").replace(mark, ".")
         for mark, pattern in NUMBER_PATTERNS.items()

@@ -20,6 +20,7 @@ from chamak.sites.schemas import SiteCreate
 from chamak.sites.service import check_gps_point, resolve_state
 
 MAX_QUOTED_LENGTH = 60
+PLAIN_PUNCTUATION = str.maketrans("‘’“”–—", "''\"\"--")
 
 
 @dataclass(frozen=True)
@@ -32,9 +33,9 @@ class ParsedFile:
 
 
 def compute_site_key(name: str, address: str, pincode: str) -> bytes:
-    """Sites with equal keys are duplicates. Case and spacing do not count."""
+    """Sites with equal keys are duplicates. Case, spacing and the style of quotes do not count."""
     text = unicodedata.normalize("NFKC", f"{name}\0{address}\0{pincode}").casefold()
-    return sha256("".join(text.split()).encode()).digest()
+    return sha256("".join(text.translate(PLAIN_PUNCTUATION).split()).encode()).digest()
 
 
 class RowParser:

@@ -15,7 +15,7 @@ from chamak.site_import.limits import (
     MAX_ROW_COUNT,
     MAX_SCANNED_ROW_COUNT,
 )
-from chamak.site_import.vocabulary import FIELD_BY_HEADER, get_labels, normalize_term
+from chamak.site_import.vocabulary import FIELD_BY_HEADER, LABEL_TERMS, get_labels, normalize_term
 from chamak.site_import.workbooks import Cell, Rows, read_sheets
 from chamak.sites.schemas import SiteCreate
 
@@ -75,12 +75,18 @@ def check_header(header: Header, language: Language) -> None:
             raise InvalidInputError("import_column_repeated", column=labels[field])
 
 
+def is_label_row(texts: list[str]) -> bool:
+    terms = (normalize_term(text) for text in texts if text)
+    words = (term for term in terms if term and not term.isdigit())
+    return next(words, None) in LABEL_TERMS and all(word in LABEL_TERMS for word in words)
+
+
 def collect_rows(rows: Rows, header: Header) -> dict[int, list[Cell]]:
-    """Skip empty rows and repeats of the header."""
+    """Skip empty rows, totals, units and repeats of the header."""
     collected_rows = {}
     for row_number, row in enumerate(rows, header.row_number + 1):
         texts = [str(cell).strip() for cell in row]
-        if any(texts) and texts != header.titles:
+        if any(texts) and texts != header.titles and not is_label_row(texts):
             collected_rows[row_number] = row
         if row_number > MAX_SCANNED_ROW_COUNT or len(collected_rows) > MAX_ROW_COUNT:
             raise PayloadTooLargeError("import_too_many_rows", limit=MAX_ROW_COUNT)

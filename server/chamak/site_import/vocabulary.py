@@ -32,6 +32,7 @@ def index_spellings(section: str) -> dict[str, str]:
 
 
 FIELD_BY_HEADER = index_spellings("columns")
+LABEL_TERMS = set(index_spellings("labels"))
 CHOICES_BY_FIELD = {
     "type": index_spellings("type"),
     "roof_type": index_spellings("roof_type"),

@@ -11,10 +11,13 @@ from chamak.core.errors import InvalidInputError, PayloadTooLargeError
 from chamak.site_import.limits import (
     MAX_COLUMN_COUNT,
     MAX_EXPANDED_BYTES,
+    MAX_METADATA_TAG_COUNT,
     MAX_ROW_COUNT,
     MAX_SHEET_COUNT,
     MAX_XML_TAG_COUNT,
 )
+
+CELL_PART_PREFIXES = ("xl/worksheets/", "xl/sharedStrings", "xl/calcChain")
 
 # A workbook's number is a Decimal, which needs no guess about separators.
 Cell = str | Decimal
@@ -25,7 +28,7 @@ def expand_archive(content: bytes) -> BytesIO:
     """Return an uncompressed copy. No part is read past its declared size, which can be false."""
     too_large_error = PayloadTooLargeError("import_workbook_too_large", limit=MAX_ROW_COUNT)
     expanded_content = BytesIO()
-    tag_count = 0
+    tag_count = metadata_tag_count = 0
     with ZipFile(BytesIO(content)) as archive, ZipFile(expanded_content, "w") as expanded_archive:
         if sum(part.file_size for part in archive.infolist()) > MAX_EXPANDED_BYTES:
             raise too_large_error
@@ -34,9 +37,12 @@ def expand_archive(content: bytes) -> BytesIO:
             if part.compress_type not in (ZIP_STORED, ZIP_DEFLATED):
                 raise InvalidInputError("import_file_unreadable")
             part_content = archive.open(part).read(part.file_size)
-            tag_count += part_content.count(b"<")
+            part_tag_count = part_content.count(b"<")
+            tag_count += part_tag_count
+            if not part.filename.startswith(CELL_PART_PREFIXES):
+                metadata_tag_count += part_tag_count
             expanded_archive.writestr(part.filename, part_content)
-    if tag_count > MAX_XML_TAG_COUNT:
+    if tag_count > MAX_XML_TAG_COUNT or metadata_tag_count > MAX_METADATA_TAG_COUNT:
         raise too_large_error
     return expanded_content
 

@@ -52,10 +52,10 @@ def build_workbook(**rows_by_title):
     return save_workbook(workbook)
 
 
-def build_archive(part_content):
+def build_archive(part_content, part_name="xl/sharedStrings.xml"):
     content = BytesIO()
     with ZipFile(content, "w", ZIP_DEFLATED) as archive:
-        archive.writestr("xl/sharedStrings.xml", part_content)
+        archive.writestr(part_name, part_content)
     return content.getvalue()
 
 
@@ -71,6 +71,10 @@ EQUIVALENT_FILES = {
     "title": f"Our sites; 2027\n\n{CLEAN_TEXT}",
     "empty rows": f"{HEADER}\n\n,,,,,,\n{ROW}\n ,,\n",
     "repeated header": CLEAN_TEXT + HEADER,
+    "total row": CLEAN_TEXT + "Total,,5.5,10,,,",
+    "units row": f"{HEADER}\n,,(kW),nos,,,\n{ROW}",
+    "full-width digits": CLEAN_TEXT.replace("5.5", "５．５"),
+    "trailing null": CLEAN_TEXT.replace("school", "school\0"),
     "decimal pincode": CLEAN_TEXT.replace("560001", "560001.0"),
     "grouped pincode": CLEAN_TEXT.replace("560001", '"5,60,001"'),
     "unit": CLEAN_TEXT.replace("5.5", "५.५ kWp"),
@@ -152,6 +156,10 @@ def test_unusable_value_gets_message_with_its_cause(old, new, expected_message):
     assert error.message.startswith(expected_message)
 
 
+def test_site_named_total_is_imported():
+    assert parse_sites(CLEAN_TEXT.replace("Café school", "Total"))[0].name == "Total"
+
+
 def test_repeated_row_gives_one_site():
     assert len(parse_sites(CLEAN_TEXT + ROW.upper())) == 1
 
@@ -197,5 +205,11 @@ def test_workbook_that_expands_past_20_megabytes_is_refused():
     assert get_refusal(build_archive(b" " * 21_000_000)).code == "import_workbook_too_large"
 
 
-def test_workbook_with_over_a_million_tags_is_refused():
-    assert get_refusal(build_archive(b"<si/>" * 1_000_001)).code == "import_workbook_too_large"
+def test_workbook_with_over_50000_styles_is_refused():
+    content = build_archive(b"<xf/>" * 50_001, "xl/styles.xml")
+
+    assert get_refusal(content).code == "import_workbook_too_large"
+
+
+def test_workbook_with_over_600000_tags_is_refused():
+    assert get_refusal(build_archive(b"<si/>" * 600_001)).code == "import_workbook_too_large"
