@@ -50,6 +50,8 @@ export function QueueCard({ booking, selected, onToggle, onAssign }: QueueCardPr
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSelectable = isReadyToAssign(booking);
+  // In the list of bookings to assign, every card lacks a provider.
+  const escalations = booking.escalations.filter((kind) => !onToggle || kind !== 'unassigned');
   return (
     <Card selected={selected} style={[styles.card, onToggle && styles.cardWithCheckbox]}>
       {onToggle && (
@@ -84,7 +86,7 @@ export function QueueCard({ booking, selected, onToggle, onAssign }: QueueCardPr
         <Text variant="detail" color="textMuted" numberOfLines={1}>
           {joinParts(booking.reference, booking.customerName ?? t('queue.deletedAccount'))}
         </Text>
-        {booking.escalations.map((kind) => (
+        {escalations.map((kind) => (
           <Row key={kind} gap="xs">
             <Icon name="alert-circle" size={14} color={colors.error} />
             <Text variant="detailStrong" color="error" fill>

@@ -26,7 +26,7 @@ import { QueueEmptyState } from '../components/QueueEmptyState';
 import { useBookingSelection } from '../hooks/useBookingSelection';
 import { useQueue, useQueueCounts, type QueueView } from '../hooks/useQueue';
 
-const VIEWS: QueueView[] = ['to_assign', 'attention', 'today', 'all'];
+const VIEWS: QueueView[] = ['to_assign', 'attention', 'all', 'today'];
 const COUNT_NAMES = ['toAssign', 'attention', 'today'] as const;
 
 function QueueStats(): ReactNode {
