@@ -1,15 +1,13 @@
 import { createBooking, createSite, getDate } from '../support/api';
 import { getVisibleText, openApp, pressControl } from '../support/app';
 import { expect, test } from '../support/fixtures';
-
-const SCOPE_BOX = /I agree to the service scope/;
-
-/** Formats a date as the date strip's label, such as "Thursday, 14 January". */
-function formatDayLabel(date) {
-  const format = (options) =>
-    new Date(date).toLocaleDateString('en-GB', { timeZone: 'UTC', ...options });
-  return `${format({ weekday: 'long' })}, ${format({ day: 'numeric', month: 'long' })}`;
-}
+import {
+  confirmBooking,
+  continueToReviewStep,
+  continueToScheduleStep,
+  formatDayLabel,
+  SCOPE_BOX,
+} from '../support/bookingSteps';
 
 /** Returns a function that resolves to the number of taps since this call. */
 async function startCountingTaps(page) {
@@ -24,22 +22,6 @@ async function openScheduleStep(page, customer) {
   await createSite(customer);
   await openApp(page, customer, '/book');
   await continueToScheduleStep(page);
-}
-
-async function continueToScheduleStep(page) {
-  await pressControl(page, 'Continue');
-  await expect(page.getByRole('radio', { name: /Panel cleaning/ })).toBeChecked();
-  await pressControl(page, 'Continue');
-}
-
-async function continueToReviewStep(page) {
-  await pressControl(page, formatDayLabel(getDate(3)), 'radio');
-  await pressControl(page, 'Continue');
-}
-
-async function confirmBooking(page) {
-  await pressControl(page, SCOPE_BOX, 'checkbox');
-  await pressControl(page, 'Confirm');
 }
 
 async function openBookingsTab(page) {

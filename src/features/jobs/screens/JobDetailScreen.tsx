@@ -7,6 +7,7 @@ import { BookingTimeline } from '@/features/bookings/components/BookingTimeline'
 import { ReportView } from '@/features/bookings/components/ReportView';
 import { ServiceScope } from '@/features/bookings/components/ServiceScope';
 import { useBooking } from '@/features/bookings/hooks/useBooking';
+import { useMarkAssignmentOpened } from '@/features/queue/hooks/useMarkAssignmentOpened';
 import type { ScreenProps } from '@/navigation/routes';
 import {
   BackHeader,
@@ -75,6 +76,7 @@ export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>): ReactNode 
   const { t } = useTranslation();
   const query = useBooking(route.params.bookingId);
   const job = isNotFound(query.error) ? undefined : query.data;
+  useMarkAssignmentOpened(job);
 
   let footer: ReactNode;
   if (job?.status === 'assigned') footer = <StartButton job={job} />;
