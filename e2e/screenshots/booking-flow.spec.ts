@@ -63,3 +63,53 @@ defineScreenshots('book-4-slot-taken', {
     await page.getByRole('alert').waitFor();
   },
 });
+
+const allDue = { account: 'schools@example.com', path: '/book?allDue=true' };
+
+async function continueToServiceStep(page, t) {
+  await pressControl(page, t('common.continue'));
+  await page.getByText(t('bookingFlow.service.withGst')).first().waitFor();
+}
+
+async function reviewBatch(page, t) {
+  await continueToServiceStep(page, t);
+  await agreeToScope(page, t);
+}
+
+defineScreenshots('book-batch-1-sites', { ...allDue, variants: ['small', 'hindi'] });
+
+defineScreenshots('book-batch-3-schedule', {
+  ...allDue,
+  arrange: async (page, t) => {
+    await continueToServiceStep(page, t);
+    await chooseThirdDay(page, t);
+  },
+  variants: ['tall'],
+});
+
+defineScreenshots('book-batch-4-review', { ...allDue, arrange: reviewBatch, variants: ['small'] });
+
+defineScreenshots('book-batch-4-prices', {
+  ...allDue,
+  arrange: async (page, t) => {
+    await reviewBatch(page, t);
+    await pressControl(page, t('bookingFlow.review.bySite'));
+  },
+});
+
+defineScreenshots('book-batch-outcome', {
+  account: createNewCustomer,
+  path: async (customer) => {
+    const names = ['East campus', 'North campus', 'West campus'];
+    const sites = await Promise.all(names.map((name) => createSite(customer, { name })));
+    await createBooking(customer, sites[1], getDate(3));
+    return '/book';
+  },
+  arrange: async (page, t) => {
+    await pressControl(page, t('bookingFlow.site.selectAll'));
+    await reviewBatch(page, t);
+    await pressControl(page, t('bookingFlow.review.confirm'));
+    await page.getByText(t('bookingFlow.outcome.refused')).waitFor();
+  },
+  variants: ['hindi'],
+});

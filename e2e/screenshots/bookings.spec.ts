@@ -36,6 +36,12 @@ defineScreenshots('bookings-site-filter', {
   arrange: (page, t) => pressControl(page, t('bookings.list.allSites')),
 });
 
+defineScreenshots('bookings-export', {
+  account: 'schools@example.com',
+  path: '/bookings',
+  arrange: (page, t) => pressControl(page, t('bookings.export.title')),
+});
+
 defineScreenshots('booking-assigned', { account, path: assignedPath, variants: DATA_VARIANTS });
 
 defineScreenshots('booking-confirmed-tomorrow', {

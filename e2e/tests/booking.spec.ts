@@ -97,6 +97,22 @@ test('a customer with one site books in at most 8 taps from Home', async ({ page
   expect(await getTapCount()).toBeLessThanOrEqual(8);
 });
 
+test('an organisation books 60 due sites in at most 12 taps', async ({ page, customer }) => {
+  const names = Array.from({ length: 60 }, (_, index) => `School ${index + 1}`);
+  await Promise.all(names.map((name) => createSite(customer, { name })));
+  await openApp(page, customer);
+  const getTapCount = await startCountingTaps(page);
+
+  await pressControl(page, 'Book all due');
+  await continueToScheduleStep(page);
+  await continueToReviewStep(page);
+  await confirmBooking(page);
+
+  await expect(page.getByText('All 60 sites booked')).toBeVisible();
+  await expect(page.getByText('The total is ₹77,880')).toBeVisible();
+  expect(await getTapCount()).toBeLessThanOrEqual(12);
+});
+
 test.describe('with the phone in Los Angeles', () => {
   test.use({ timezoneId: 'America/Los_Angeles' });
 

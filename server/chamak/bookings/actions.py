@@ -1,19 +1,34 @@
 """What the parties can do with an existing booking. Each takes a booking from `lock_booking`."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from uuid import UUID
 
+from psycopg.errors import UniqueViolation
 from sqlalchemy import select
+from sqlalchemy.exc import IntegrityError
 
 from chamak.accounts.models import Role
 from chamak.bookings.calendar import check_date_is_bookable, get_change_deadline
-from chamak.bookings.creation import report_slot_conflict
-from chamak.bookings.models import Booking, BookingEventType, BookingStatus
+from chamak.bookings.models import UNIQUE_SLOT_INDEX, Booking, BookingEventType, BookingStatus
 from chamak.bookings.schemas import BookingSchedule
 from chamak.bookings.transitions import apply_transition, check_transition
 from chamak.context import UserContext
 from chamak.core.errors import ConflictError
 from chamak.providers.models import ProviderProfile
 from chamak.providers.queries import build_eligibility_condition
+
+
+@contextmanager
+def report_slot_conflict() -> Iterator[None]:
+    """Convert a violation of the one-booking-per-slot index to a 409."""
+    try:
+        yield
+    except IntegrityError as error:
+        cause = error.orig
+        if isinstance(cause, UniqueViolation) and cause.diag.constraint_name == UNIQUE_SLOT_INDEX:
+            raise ConflictError("slot_taken", field="slot") from None
+        raise
 
 
 def check_change_deadline(context: UserContext, booking: Booking) -> None:

@@ -44,6 +44,7 @@ class BookingEventType(StrEnum):
 
 ACTIVE_STATUSES = (BookingStatus.REQUESTED, BookingStatus.ASSIGNED, BookingStatus.IN_PROGRESS)
 ACTIVE_CONDITION = text("status IN ('requested', 'assigned', 'in_progress')")
+NOT_CANCELLED_CONDITION = text("status <> 'cancelled'")
 UNIQUE_SLOT_INDEX = "uq_bookings_site_slot"
 
 
@@ -56,7 +57,7 @@ class Booking(ClientCreated, ServiceTerms, Base):
             "date",
             "slot",
             unique=True,
-            postgresql_where=text("status <> 'cancelled'"),
+            postgresql_where=NOT_CANCELLED_CONDITION,
         ),
         Index(None, "customer_id", "date", "number"),
         Index(None, "provider_id", "date", "number"),

@@ -1,11 +1,14 @@
+import datetime as dt
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from chamak.bookings import actions, creation, listing
+from chamak.bookings import actions, batch, creation, listing
+from chamak.bookings.batch_schemas import BatchCreate, BatchQuote, BatchQuoteRequest, BatchResult
 from chamak.bookings.calendar import get_change_deadline, list_bookable_dates
 from chamak.bookings.detail import get_booking_detail
+from chamak.bookings.history import export_history
 from chamak.bookings.schemas import (
     BookableDate,
     BookingCreate,
@@ -18,6 +21,7 @@ from chamak.bookings.schemas import (
 from chamak.bookings.transitions import lock_booking
 from chamak.context import AsCustomer, AsCustomerOrAdmin, AsProvider, AsUser
 from chamak.core.pagination import Page
+from chamak.core.spreadsheets import CsvResponse
 
 router = APIRouter(tags=["bookings"])
 
@@ -32,6 +36,26 @@ async def list_bookings(
 @router.post("/bookings", status_code=201)
 async def create_booking(context: AsCustomer, body: BookingCreate) -> BookingDetail:
     return await get_booking_detail(context, await creation.create_booking(context, body))
+
+
+@router.post("/bookings/batch/quotes")
+async def list_batch_quotes(context: AsCustomer, body: BatchQuoteRequest) -> Page[BatchQuote]:
+    """A POST, because the site ids do not fit in a URL. It changes nothing."""
+    return Page(items=await batch.list_batch_quotes(context, body.site_ids), next_cursor=None)
+
+
+@router.post("/bookings/batch")
+async def create_booking_batch(context: AsCustomer, body: BatchCreate) -> BatchResult:
+    return await batch.create_batch(context, body)
+
+
+@router.get("/bookings.csv", response_class=CsvResponse)
+async def export_booking_history(
+    context: AsCustomer,
+    first_date: Annotated[dt.date, Query(alias="from")],
+    last_date: Annotated[dt.date, Query(alias="to")],
+) -> CsvResponse:
+    return CsvResponse(await export_history(context, first_date, last_date))
 
 
 @router.get("/booking-dates")

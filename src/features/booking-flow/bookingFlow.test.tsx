@@ -127,3 +127,76 @@ it('shows the offline message and disables Continue', async () => {
   expect(screen.getByText(/Connect to the internet to book a service/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
 });
+
+describe('with several sites', () => {
+  const shop = buildSite({ id: 'site-2', name: 'Shop roof' });
+  const homeBooking = { id: 'booking-1', siteId: 'site-1', total: 1298 };
+
+  beforeEach(() => {
+    mockRoute('GET /sites', buildPage([buildSite(), shop]));
+    const quote = buildQuote({ total: 2242, siteTotals: { 'site-1': 1298, 'site-2': 944 } });
+    mockRoute('POST /bookings/batch/quotes', buildPage([quote]));
+  });
+
+  async function openBatchSchedule() {
+    await renderApp({ path: 'book?allDue=true' });
+    await pressControl('Continue');
+    await screen.findByRole('radio', { name: /Panel cleaning/ });
+    await pressControl('Continue');
+    await pressControl('Tuesday, 12 January', 'radio');
+  }
+
+  async function confirmBatch() {
+    await pressControl('Continue');
+    await pressControl(SCOPE_BOX, 'checkbox');
+    await pressControl('Confirm');
+  }
+
+  it('selects all sites, including those on later pages', async () => {
+    mockRoute('GET /sites', ({ query }) => [
+      200,
+      query.cursor
+        ? buildPage([buildSite({ id: 'site-3' })])
+        : buildPage([buildSite(), shop], 'next'),
+    ]);
+    await renderApp({ path: 'book' });
+
+    await pressControl('Select all');
+
+    expect(await screen.findByText('3 sites')).toBeOnTheScreen();
+  });
+
+  it('sends each site with its own date and total', async () => {
+    const create = mockRoute('POST /bookings/batch', { bookings: [homeBooking], refusals: [] });
+    await openBatchSchedule();
+    await pressControl(/Shop roof/);
+    await pressControl('Select the last date');
+
+    await confirmBatch();
+
+    await waitFor(() =>
+      expect(create.mock.lastCall[0].body.items).toEqual([
+        { siteId: 'site-1', date: '2027-01-12', slot: 'morning', expectedTotal: 1298 },
+        { siteId: 'site-2', date: '2027-01-14', slot: 'morning', expectedTotal: 944 },
+      ]),
+    );
+  });
+
+  it('books a refused site again at another time', async () => {
+    const refusal = { siteId: 'site-2', code: 'slot_taken', message: 'Already booked.' };
+    mockRoute('POST /bookings/batch', { bookings: [homeBooking], refusals: [refusal] });
+    mockRoute('GET /sites/site-2/quotes', buildPage([buildQuote({ total: 944 })]));
+    const create = mockRoute('POST /bookings', buildBooking());
+    await openBatchSchedule();
+    await confirmBatch();
+    await screen.findByText('1 of 2 sites booked');
+
+    await pressControl('Choose another time');
+    await pressControl('Thursday, 14 January', 'radio');
+    await confirmBatch();
+
+    await waitFor(() =>
+      expect(create.mock.lastCall[0].body).toMatchObject({ siteId: 'site-2', date: '2027-01-14' }),
+    );
+  });
+});

@@ -50,6 +50,23 @@ describe('list', () => {
 
     expect(await screen.findByText('Shop roof has no upcoming visit.')).toBeOnTheScreen();
   });
+
+  it('shares the history of the chosen period as a CSV file', async () => {
+    mockRoute('GET /bookings', buildPage([]));
+    mockRoute('GET /bookings.csv', ({ query }) => [200, `rows from ${query.from}`]);
+    const { adapters } = await renderApp({ path: 'bookings' });
+    await pressControl('Export history');
+
+    await pressControl(/^Share/);
+
+    await waitFor(() =>
+      expect(adapters.files.shareFile).toHaveBeenCalledWith(
+        'rows from 2026-04-01',
+        'chamak-bookings-2026-04-01-to-2027-03-31.csv',
+        'text/csv',
+      ),
+    );
+  });
 });
 
 describe('detail', () => {

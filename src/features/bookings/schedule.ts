@@ -7,9 +7,9 @@ export function isVisitMissed({ status, date }: Pick<BookingListItem, 'status' |
   return (status === 'requested' || status === 'assigned') && countDaysUntil(date) < 0;
 }
 
-/** `changeDeadline` is null for a visit that is too close to change in the app. */
-export function describeChangeDeadline(changeDeadline: string | null): string {
+/** `changeDeadline` belongs to the earliest visit, and is null when that is too close to change. */
+export function describeChangeDeadline(changeDeadline: string | null, visitCount = 1): string {
   if (changeDeadline === null) return i18n.t('bookings.schedule.noChanges');
   const date = formatDate(changeDeadline, 'shortWithWeekday');
-  return i18n.t('bookings.schedule.deadline', { date });
+  return i18n.t('bookings.schedule.deadline', { date, count: visitCount });
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { BookableDate, ServiceQuote } from '@/api/generated';
+import type { BatchQuote, BookableDate } from '@/api/generated';
 import { QuoteBreakdown } from '@/features/bookings/components/QuoteBreakdown';
 import { describeChangeDeadline } from '@/features/bookings/schedule';
 import { ApiError } from '@/lib/errors';
@@ -41,18 +41,25 @@ function ScopeAgreement(props: { scope: string; agreed: boolean; onPress: () => 
 
 interface ReviewStepProps {
   draft: BookingDraft;
-  quote: ServiceQuote;
-  day: BookableDate;
+  quote: BatchQuote;
+  /** The day of the earliest visit. */
+  firstDay: BookableDate;
   error: Error | null;
   isConfirming: boolean;
   onEdit: (step: number) => void;
   onConfirm: () => void;
 }
 
-export function ReviewStep({ draft, quote, day, error, ...props }: ReviewStepProps): ReactNode {
+export function ReviewStep({
+  draft,
+  quote,
+  firstDay,
+  error,
+  ...props
+}: ReviewStepProps): ReactNode {
   const { t } = useTranslation();
   // A refetch keeps the same object while the quote is unchanged, so any change clears the box.
-  const [agreedQuote, setAgreedQuote] = useState<ServiceQuote>();
+  const [agreedQuote, setAgreedQuote] = useState<BatchQuote>();
   const isAgreed = agreedQuote === quote;
 
   const footer = (
@@ -80,15 +87,19 @@ export function ReviewStep({ draft, quote, day, error, ...props }: ReviewStepPro
   return (
     <Screen {...useFlowScreenProps()} footer={footer}>
       <FlowHeading step="review" subtitle={t('bookingFlow.review.subtitle')} />
-      <DraftSummary draft={draft} quote={quote} date={day.date} onEdit={props.onEdit} />
-      <QuoteBreakdown quote={quote} capacityKw={sumCapacities(draft.sites)} />
+      <DraftSummary draft={draft} quote={quote} onEdit={props.onEdit} />
+      <QuoteBreakdown
+        quote={quote}
+        capacityKw={sumCapacities(draft.sites)}
+        siteCount={draft.sites.length}
+      />
       <ScopeAgreement
         scope={quote.service.scope}
         agreed={isAgreed}
         onPress={() => setAgreedQuote(isAgreed ? undefined : quote)}
       />
       <Text variant="detail" color="textMuted" align="center">
-        {describeChangeDeadline(day.changeDeadline)}
+        {describeChangeDeadline(firstDay.changeDeadline, draft.sites.length)}
       </Text>
     </Screen>
   );

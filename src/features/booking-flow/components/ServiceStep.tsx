@@ -89,7 +89,10 @@ export function ServiceStep({ draft, quotes, ...props }: ServiceStepProps): Reac
     quotes.data?.find(({ service }) => service.kind === props.preferredKind) ??
     quotes.data?.[0];
   const subtitle = t('bookingFlow.service.subtitle', {
-    sites: draft.sites[0]?.name,
+    sites:
+      draft.sites.length === 1
+        ? draft.sites[0]?.name
+        : t('bookingFlow.siteCount', { count: draft.sites.length }),
     capacity: formatCapacity(sumCapacities(draft.sites)),
   });
   const footer = selectedQuote && (

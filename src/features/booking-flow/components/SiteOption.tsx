@@ -8,20 +8,19 @@ import { ChoiceCard, ListRow, SelectionMark } from '@/shared/components';
 
 interface SiteOptionProps {
   site: SiteOverview;
-  kind: 'radio' | 'checkbox';
   selected: boolean;
   onPress: () => void;
 }
 
-export function SiteOption({ site, kind, selected, onPress }: SiteOptionProps): ReactNode {
+export function SiteOption({ site, selected, onPress }: SiteOptionProps): ReactNode {
   return (
-    <ChoiceCard kind={kind} selected={selected} onPress={onPress}>
+    <ChoiceCard kind="checkbox" selected={selected} onPress={onPress}>
       <ListRow
         icon={SITE_ICONS[site.type]}
         tone={selected ? 'accent' : 'tint'}
         title={site.name}
         subtitle={joinParts(formatCapacity(site.capacityKw), site.address)}
-        trailing={<SelectionMark kind={kind} selected={selected} />}
+        trailing={<SelectionMark kind="checkbox" selected={selected} />}
       />
       <SiteStatusChips site={site} />
     </ChoiceCard>

@@ -1,14 +1,28 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { listSiteQuotes, type ServiceQuote, type SiteOverview } from '@/api/generated';
+import {
+  listBatchQuotes,
+  listSiteQuotes,
+  type BatchQuote,
+  type SiteOverview,
+} from '@/api/generated';
 import { useApiQuery } from '@/lib/queries';
 
+async function fetchQuotes(siteIds: string[]): Promise<BatchQuote[]> {
+  const [siteId] = siteIds;
+  if (siteId && siteIds.length === 1) {
+    const { items } = (await listSiteQuotes({ path: { site_id: siteId } })).data;
+    return items.map((quote) => ({ ...quote, siteTotals: { [siteId]: quote.total } }));
+  }
+  return (await listBatchQuotes({ body: { siteIds } })).data.items;
+}
+
 /** The quote of every active service. A price is never kept after the flow closes. */
-export function useQuotes(sites: SiteOverview[], enabled: boolean): UseQueryResult<ServiceQuote[]> {
-  const siteId = sites[0]?.id ?? '';
+export function useQuotes(sites: SiteOverview[], enabled: boolean): UseQueryResult<BatchQuote[]> {
+  const siteIds = sites.map(({ id }) => id);
   return useApiQuery(
-    ['services', 'quotes', siteId],
-    async () => ({ data: (await listSiteQuotes({ path: { site_id: siteId } })).data.items }),
-    { enabled, gcTime: 0 },
+    ['services', 'quotes', siteIds],
+    async () => ({ data: await fetchQuotes(siteIds) }),
+    { enabled: enabled && siteIds.length > 0, gcTime: 0 },
   );
 }

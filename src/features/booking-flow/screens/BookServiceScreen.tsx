@@ -1,58 +1,71 @@
 import { useState, type ReactNode } from 'react';
 
-import type { BookingDetail } from '@/api/generated';
+import type { BatchResult } from '@/api/generated';
 import { useBookingDates } from '@/features/bookings/hooks/useBookingDates';
 import { playSuccessHaptic } from '@/lib/haptics';
 import type { ScreenProps } from '@/navigation/routes';
 import { QueryFallback, Screen } from '@/shared/components';
 
+import { BatchOutcome } from '../components/BatchOutcome';
 import { ReviewStep } from '../components/ReviewStep';
 import { ScheduleStep } from '../components/ScheduleStep';
 import { ServiceStep } from '../components/ServiceStep';
 import { SiteStep } from '../components/SiteStep';
 import { useFlowScreenProps } from '../components/StepLayout';
-import { STEPS, type BookingDraft, type StepProps } from '../draft';
+import {
+  buildBookingRequest,
+  listVisitDates,
+  STEPS,
+  type BookingDraft,
+  type StepProps,
+} from '../draft';
 import { useConfirmBooking } from '../hooks/useConfirmBooking';
-import { useInitialSites } from '../hooks/useInitialSites';
 import { useQuotes } from '../hooks/useQuotes';
+import { useInitialSites } from '../hooks/useSiteSelection';
 import { useStepBack } from '../hooks/useStepBack';
 
 export function BookServiceScreen({ navigation, route }: ScreenProps<'BookService'>): ReactNode {
-  const { siteId, serviceId, serviceKind } = route.params ?? {};
+  const { siteId, serviceId, serviceKind, allDue = false } = route.params ?? {};
   const screenProps = useFlowScreenProps();
-  const initialSites = useInitialSites({ siteId });
+  const initialSites = useInitialSites({ siteId, allDue });
   const [requestedStep, setRequestedStep] = useState<number>(siteId ? STEPS.service : STEPS.site);
-  const [choices, setChoices] = useState<Partial<BookingDraft>>({});
-  const draft: BookingDraft = {
+  const [editedDraft, setEditedDraft] = useState<BookingDraft>();
+  const draft = editedDraft ?? {
     sites: initialSites.data ?? [],
     serviceId,
     date: undefined,
     slot: 'morning',
-    ...choices,
+    siteDates: {},
   };
-  const quotes = useQuotes(draft.sites, requestedStep > STEPS.site && draft.sites.length > 0);
+  const quotes = useQuotes(draft.sites, requestedStep > STEPS.site);
   const dates = useBookingDates();
   const confirmation = useConfirmBooking();
   const quote = quotes.data?.find((item) => item.serviceId === draft.serviceId);
-  const day = dates.data?.find((item) => item.date === draft.date);
+  const [firstDate] = listVisitDates(draft);
+  const firstDay = dates.data?.find(({ date }) => date === firstDate);
+  const batchResult = draft.sites.length > 1 ? confirmation.data : undefined;
   // A withdrawn service, or a date that is no longer bookable, reopens its step.
   const step = Math.min(
     requestedStep,
     quote ? STEPS.review : STEPS.service,
-    day ? STEPS.review : STEPS.schedule,
+    firstDay ? STEPS.review : STEPS.schedule,
   );
 
   const openStep = (nextStep: number, changes?: Partial<BookingDraft>): void => {
     if (confirmation.isPending) return;
     confirmation.reset();
-    setChoices({ ...draft, ...changes });
+    setEditedDraft({ ...draft, ...changes });
     setRequestedStep(nextStep);
   };
-  useStepBack(initialSites.data !== undefined && step > STEPS.site, () => openStep(step - 1));
+  const hasEarlierStep = initialSites.data !== undefined && step > STEPS.site && !batchResult;
+  useStepBack(hasEarlierStep, () => openStep(step - 1));
 
-  const showBooking = (booking: BookingDetail): void => {
+  const finishBooking = ({ bookings: [booking] }: BatchResult): void => {
+    if (!booking) return;
     playSuccessHaptic();
-    navigation.replace('BookingDetail', { bookingId: booking.id, justConfirmed: true });
+    if (draft.sites.length === 1) {
+      navigation.replace('BookingDetail', { bookingId: booking.id, justConfirmed: true });
+    }
   };
   const stepProps: StepProps = {
     draft,
@@ -68,29 +81,33 @@ export function BookServiceScreen({ navigation, route }: ScreenProps<'BookServic
       </Screen>
     );
   }
-  if (step === STEPS.site) return <SiteStep {...stepProps} />;
+  if (batchResult) {
+    return (
+      <BatchOutcome
+        sites={draft.sites}
+        result={batchResult}
+        onRetry={(sites) => openStep(STEPS.schedule, { sites, date: undefined, siteDates: {} })}
+      />
+    );
+  }
+  if (step === STEPS.site) return <SiteStep {...stepProps} allDue={allDue} />;
   if (step === STEPS.service || !quote) {
     return <ServiceStep {...stepProps} quotes={quotes} preferredKind={serviceKind} />;
   }
-  if (step === STEPS.schedule || !day)
-    return <ScheduleStep {...stepProps} dates={dates} day={day} />;
-  const body = {
-    siteId: draft.sites[0]?.id ?? '',
-    serviceId: quote.serviceId,
-    date: day.date,
-    slot: draft.slot,
-    scopeAccepted: true,
-    expectedTotal: quote.total,
-  };
+  if (step === STEPS.schedule || !firstDay) {
+    return <ScheduleStep {...stepProps} dates={dates} firstDay={firstDay} />;
+  }
   return (
     <ReviewStep
       draft={draft}
       quote={quote}
-      day={day}
+      firstDay={firstDay}
       error={confirmation.error}
       isConfirming={confirmation.isPending}
       onEdit={openStep}
-      onConfirm={() => confirmation.mutate(body, { onSuccess: showBooking })}
+      onConfirm={() =>
+        confirmation.mutate(buildBookingRequest(draft, quote), { onSuccess: finishBooking })
+      }
     />
   );
 }

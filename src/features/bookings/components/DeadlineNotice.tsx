@@ -5,11 +5,17 @@ import { Notice } from '@/shared/components';
 
 import { describeChangeDeadline } from '../schedule';
 
-export function DeadlineNotice({ day }: { day: BookableDate }): ReactNode {
+export function DeadlineNotice({
+  day,
+  visitCount,
+}: {
+  day: BookableDate;
+  visitCount?: number;
+}): ReactNode {
   return (
     <Notice
       tone={day.changeDeadline ? 'success' : 'warning'}
-      message={describeChangeDeadline(day.changeDeadline)}
+      message={describeChangeDeadline(day.changeDeadline, visitCount)}
     />
   );
 }

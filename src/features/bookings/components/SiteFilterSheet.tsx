@@ -28,7 +28,7 @@ export function SiteFilterSheet({ value, onSelect, onClose }: SiteFilterSheetPro
         getKey={(site) => site.id}
         header={
           <>
-            <SearchField label={t('bookings.siteSearch')} value={search} onChange={setSearch} />
+            <SearchField label={t('sites.search')} value={search} onChange={setSearch} />
             <ChoiceRow
               label={t('bookings.list.allSites')}
               selected={value === undefined}

@@ -2,16 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SiteOverview } from '@/api/generated';
+import { exportBookingHistory, type SiteOverview } from '@/api/generated';
 import { useSites } from '@/features/sites/hooks/useSites';
 import {
   Button,
+  CsvExportSheet,
   EmptyState,
   FilterChip,
   FilterChips,
   IconButton,
   ListScreen,
   PagedList,
+  Row,
   TabHeader,
 } from '@/shared/components';
 
@@ -26,7 +28,7 @@ export function BookingsScreen(): ReactNode {
   const navigation = useNavigation();
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
   const [site, setSite] = useState<SiteOverview>();
-  const [openSheet, setOpenSheet] = useState<'sites' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'sites' | 'export' | null>(null);
   const bookings = useBookings({ period, siteId: site?.id });
   const hasSeveralSites = (useSites().data?.length ?? 0) > 1;
   const loadedCount = bookings.data?.length ?? 0;
@@ -43,12 +45,21 @@ export function BookingsScreen(): ReactNode {
             : t(`bookings.list.${period}.subtitle`)
         }
         action={
-          <IconButton
-            variant="accent"
-            icon="add"
-            label={t('bookings.bookService')}
-            onPress={openBookingFlow}
-          />
+          <Row gap="sm">
+            {(hasSeveralSites || period === 'past') && (
+              <IconButton
+                icon="download-outline"
+                label={t('bookings.export.title')}
+                onPress={() => setOpenSheet('export')}
+              />
+            )}
+            <IconButton
+              variant="accent"
+              icon="add"
+              label={t('bookings.bookService')}
+              onPress={openBookingFlow}
+            />
+          </Row>
         }
       />
       <FilterChips
@@ -102,6 +113,15 @@ export function BookingsScreen(): ReactNode {
       />
       {openSheet === 'sites' && (
         <SiteFilterSheet value={site} onSelect={setSite} onClose={() => setOpenSheet(null)} />
+      )}
+      {openSheet === 'export' && (
+        <CsvExportSheet
+          title={t('bookings.export.title')}
+          subtitle={t('bookings.export.subtitle')}
+          fileName="chamak-bookings"
+          createDownload={(query) => (options) => exportBookingHistory({ ...options, query })}
+          onClose={() => setOpenSheet(null)}
+        />
       )}
     </ListScreen>
   );

@@ -1,0 +1,29 @@
+import { buildSite } from '@test/factories/sites';
+
+import { formatVisitDates, getVisitDate, listVisitDates, mergeSites } from './draft';
+
+function buildSites(count) {
+  return Array.from({ length: count }, (_, index) => buildSite({ id: `site-${index + 1}` }));
+}
+
+const DRAFT = { sites: buildSites(3), date: '2027-01-20', siteDates: { 'site-1': '2027-01-14' } };
+
+it('formats differing dates as a range', () => {
+  expect(formatVisitDates(DRAFT)).toBe('14 Jan – 20 Jan');
+});
+
+it('has no visit dates while one site lacks a date', () => {
+  expect(listVisitDates({ ...DRAFT, date: undefined })).toEqual([]);
+});
+
+it('ignores a site’s own date once it is the only site', () => {
+  expect(getVisitDate({ ...DRAFT, sites: buildSites(1) }, 'site-1')).toBe('2027-01-20');
+});
+
+it('selects a site only once', () => {
+  expect(mergeSites(buildSites(2), buildSites(3))).toHaveLength(3);
+});
+
+it('selects at most 500 sites', () => {
+  expect(mergeSites([], buildSites(501))).toHaveLength(500);
+});
