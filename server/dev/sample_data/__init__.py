@@ -1,9 +1,12 @@
 """Loads sample data through the real API, dated relative to today."""
 
 from fastapi.testclient import TestClient
+from sqlalchemy import delete
 
 from chamak.core.settings import Settings
+from chamak.emails.models import QueuedEmail
 from dev.app import create_dev_app
+from dev.databases import open_session
 from dev.fakes import FakeAdapters
 from dev.sample_data.accounts import create_sample_accounts
 from dev.sample_data.bookings import create_sample_bookings
@@ -22,3 +25,6 @@ def load_sample_data(settings: Settings) -> None:
         create_sample_payments(sample)
         create_sample_tickets(sample)
         create_sample_content(sample)
+    # Sending the history's email would spend the server's first seconds on rendering PDFs.
+    with open_session(settings.database_url) as session:
+        session.execute(delete(QueuedEmail))

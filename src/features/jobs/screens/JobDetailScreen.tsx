@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BookingDetail } from '@/api/generated';
+import { PaymentCard } from '@/features/billing/components/PaymentCard';
 import { BookingTimeline } from '@/features/bookings/components/BookingTimeline';
 import { ReportView } from '@/features/bookings/components/ReportView';
 import { ServiceScope } from '@/features/bookings/components/ServiceScope';
@@ -45,6 +46,7 @@ function JobContent({ job }: { job: BookingDetail }): ReactNode {
       )}
       {job.report && (
         <>
+          <PaymentCard bookingId={job.id} />
           <Card>
             <Text role="heading" variant="bodyStrong">
               {t('jobs.detail.rating')}
