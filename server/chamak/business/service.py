@@ -12,6 +12,7 @@ from chamak.business.schemas import (
 from chamak.context import Context
 from chamak.core.database import Base
 from chamak.core.schemas import ApiModel
+from chamak.live.events import broadcast_change
 
 # Panels must not be washed while hot, so no default slot covers midday.
 DEFAULT_SLOT_HOURS = SlotHoursSettings(
@@ -23,6 +24,7 @@ async def upsert_single_row(context: Context, model: type[Base], body: ApiModel)
     values = body.model_dump()
     statement = insert(model).values(id=BUSINESS_ID, **values)
     await context.db.execute(statement.on_conflict_do_update(index_elements=["id"], set_=values))
+    await broadcast_change(context, ["business"])
 
 
 async def find_business(context: Context) -> Business | None:

@@ -12,6 +12,7 @@ from chamak.context import Context, UserContext
 from chamak.core.errors import ConflictError, InvalidInputError, NotFoundError
 from chamak.core.idempotency import compute_request_digest, find_retried_id
 from chamak.core.messages import Language, select_translation
+from chamak.live.events import broadcast_change
 from chamak.sites.models import Site
 
 # The catalogue is returned as one page.
@@ -86,6 +87,7 @@ async def create_service(context: UserContext, body: ServiceCreate) -> Service:
         created_at=context.now,
     )
     context.db.add(service)
+    await broadcast_change(context, ["services"])
     return service
 
 
@@ -95,4 +97,5 @@ async def update_service(context: Context, service_id: UUID, body: ServiceFields
         raise NotFoundError("not_found")
     for name, value in build_service_values(body).items():
         setattr(service, name, value)
+    await broadcast_change(context, ["services"])
     return service

@@ -12,6 +12,11 @@ from chamak.accounts.models import User
 from chamak.bookings.models import Booking, BookingEvent
 from chamak.bookings.queries import select_has_active_booking
 from chamak.context import Context
+from chamak.assistant.models import ChatMessage
+from chamak.emails.queue import delete_queued_emails
+from chamak.live.events import BOOKING_TOPICS, Topic, publish_change
+from chamak.notifications.service import delete_push_tokens, delete_user_notifications
+from chamak.tickets.models import Ticket
 from chamak.invoices.models import Invoice
 from chamak.payments.models import Payment
 from chamak.providers.models import ProviderProfile
@@ -23,6 +28,10 @@ from chamak.uploads.service import delete_uploads
 
 # Replaces required text that other users' screens still show.
 REDACTED_TEXT = "—"
+# A shorter part of a name is an initial, which also matches ordinary words.
+MIN_NAME_PART_LENGTH = 3
+
+DELETION_TOPICS: tuple[Topic, ...] = (*BOOKING_TOPICS, "deletions", "notifications", "tickets")
 
 
 async def purge_sites(context: Context, user_id: UUID) -> None:
@@ -83,33 +92,51 @@ async def purge_bookings(context: Context, user_id: UUID) -> None:
     )
 
 
+def build_identifier_pattern(user: User, profile: ProviderProfile) -> str:
+    """Match the provider's names, phone number and email as whole words."""
+    name_parts = [part for part in user.name.split() if len(part) >= MIN_NAME_PART_LENGTH]
+    identifiers = [profile.business_name, user.name, *name_parts, user.phone, user.email]
+    return rf"(?<!\w)({'|'.join(re.escape(text) for text in identifiers if text)})(?!\w)"
+
+
 async def purge_provider_profile(context: Context, user: User) -> None:
-    """Keep the customers' reports, without the provider's names and phone number."""
+    """Keep the customers' reports and ratings, without the provider's identifiers."""
     profile = await context.db.get(ProviderProfile, user.id)
     if profile is None:
         return
-    identifiers = filter(None, [profile.business_name, user.name, user.phone, user.email])
-    pattern = rf"(?<!\w)({'|'.join(map(re.escape, identifiers))})(?!\w)"
-    await context.db.execute(
-        update(Report)
-        .where(Report.booking_id.in_(select(Booking.id).where(Booking.provider_id == user.id)))
-        .values(
-            notes=func.regexp_replace(Report.notes, pattern, REDACTED_TEXT, "gi"),
-            issues=func.regexp_replace(Report.issues, pattern, REDACTED_TEXT, "gi"),
+    pattern = build_identifier_pattern(user, profile)
+    job_ids = select(Booking.id).where(Booking.provider_id == user.id)
+    for column, condition in (
+        (Report.notes, Report.booking_id.in_(job_ids)),
+        (Report.issues, Report.booking_id.in_(job_ids)),
+        (Rating.comment, Rating.booking_id.in_(job_ids)),
+        (Booking.cancel_reason, Booking.provider_id == user.id),
+        (BookingEvent.reason, BookingEvent.provider_id == user.id),
+    ):
+        await context.db.execute(
+            update(column.class_)
+            .where(condition, column.is_not(None))
+            .values({column: func.regexp_replace(column, pattern, REDACTED_TEXT, "gi")})
+            .execution_options(synchronize_session=False)
         )
-    )
     await context.db.delete(profile)
     await context.db.flush()
 
 
+async def purge_messages(context: Context, user_id: UUID) -> None:
+    await context.db.execute(delete(Ticket).where(Ticket.user_id == user_id))
+    await context.db.execute(delete(ChatMessage).where(ChatMessage.user_id == user_id))
+    await delete_user_notifications(context, user_id)
+    await delete_queued_emails(context, user_id)
+    await delete_push_tokens(context, user_id)
+
+
 async def purge_uploads(context: Context, user_id: UUID) -> None:
-    """Keep the photos of other customers' reports, and Learn media, which is the operator's."""
-    is_in_use_by_others = Upload.unattached_since.is_(None) & Upload.purpose.in_(
-        [UploadPurpose.REPORT_PHOTO, UploadPurpose.CONTENT_MEDIA]
-    )
+    """Keep the photos in other users' reports and tickets, and the operator's Learn media."""
+    is_private = Upload.reader_id.is_(None) & (Upload.purpose != UploadPurpose.CONTENT_MEDIA)
     upload_ids = await context.db.scalars(
         select(Upload.id).where(
-            or_(Upload.reader_id == user_id, (Upload.owner_id == user_id) & ~is_in_use_by_others)
+            or_(Upload.reader_id == user_id, (Upload.owner_id == user_id) & is_private)
         )
     )
     for upload_id in upload_ids.all():
@@ -129,8 +156,10 @@ async def purge_user(context: Context, user: User) -> None:
     await purge_bookings(context, user.id)
     await purge_sites(context, user.id)
     await purge_provider_profile(context, user)
+    await purge_messages(context, user.id)
     await purge_uploads(context, user.id)
     purge_identity(user)
     # A job in progress can still add a report, so the purge repeats until that job has ended.
     if not await context.db.scalar(select_has_active_booking(user.id)):
         user.purged_at = context.now
+    await publish_change(context, DELETION_TOPICS, to_admins=True)

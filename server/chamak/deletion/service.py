@@ -12,7 +12,12 @@ from chamak.bookings.transitions import apply_transition
 from chamak.context import UserContext
 from chamak.core.errors import ConflictError, NotFoundError, UnauthorizedError
 from chamak.core.pagination import Page, PageQuery, fetch_page
-from chamak.deletion.purge import purge_user
+from chamak.deletion.purge import DELETION_TOPICS, purge_user
+from chamak.emails.models import EmailType
+from chamak.emails.queue import queue_email
+from chamak.live.events import close_user_sockets, publish_change
+from chamak.notifications.models import NotificationType
+from chamak.notifications.service import delete_push_tokens, notify_admins
 from chamak.deletion.schedule import get_purge_date
 from chamak.deletion.schemas import DeletionEffects, DeletionReceipt, DeletionRequest
 from chamak.providers.models import ProviderProfile
@@ -74,6 +79,14 @@ async def close_provider_activity(context: UserContext) -> None:
     await unassign_provider_jobs(context, context.user_id)
 
 
+async def announce_deletion(context: UserContext) -> None:
+    user_id = context.user_id
+    purge_date = get_purge_date(context.now).isoformat()
+    await notify_admins(context, NotificationType.DELETION_REQUESTED, user_id, purge_date=purge_date)
+    await queue_email(context, user_id, EmailType.DELETION_ACKNOWLEDGED, purge_date=purge_date)
+    await publish_change(context, DELETION_TOPICS, to_admins=True)
+
+
 async def request_deletion(context: UserContext) -> DeletionReceipt:
     if await is_last_admin(context):
         raise ConflictError("last_admin")
@@ -84,6 +97,9 @@ async def request_deletion(context: UserContext) -> DeletionReceipt:
     # Both apply, because an account keeps the data of its earlier role.
     await close_customer_activity(context)
     await close_provider_activity(context)
+    await delete_push_tokens(context, user.id)
+    await close_user_sockets(context, user.id)
+    await announce_deletion(context)
     return DeletionReceipt(purge_date=get_purge_date(context.now))
 
 
