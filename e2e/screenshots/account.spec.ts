@@ -34,3 +34,14 @@ defineScreenshots('profile-edit', {
   path: '/profile/edit',
   variants: FORM_VARIANTS,
 });
+
+defineScreenshots('profile-switch-role-refused', {
+  account: 'customer@example.com',
+  path: '/profile',
+  arrange: async (page, t) => {
+    await pressControl(page, new RegExp(t('profile.switchRole.provider.title')));
+    await pressControl(page, t('profile.switchRole.confirm'));
+    await page.getByRole('alert').waitFor();
+  },
+  variants: ['hindi'],
+});

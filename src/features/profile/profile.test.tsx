@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { mockRefusal, mockRoute } from '@test/api';
-import { buildUser } from '@test/factories/session';
+import { buildSession, buildUser } from '@test/factories/session';
 import { fillField, goOffline, pressControl, renderApp } from '@test/renderApp';
 
 it('shows the new name after a save', async () => {
@@ -52,4 +52,26 @@ it('deletes the stored token at sign-out', async () => {
   await pressControl('Sign out');
 
   expect(await adapters.tokenStore.readToken()).toBeNull();
+});
+
+it('shows the provider’s tabs after a role switch', async () => {
+  await renderApp({ path: 'profile' });
+  mockRoute('PATCH /me', buildUser({ role: 'provider' }));
+  mockRoute('POST /auth/refresh', buildSession({ role: 'provider' }));
+  await pressControl(/Switch to provider/);
+
+  await pressControl('Switch');
+
+  expect(await screen.findByRole('tab', { name: 'Jobs' })).toBeOnTheScreen();
+});
+
+it('shows why a role switch is refused', async () => {
+  const message = 'You can switch role once you have no active booking or job.';
+  mockRefusal('PATCH /me', 409, { code: 'role_has_active_bookings', message });
+  await renderApp({ path: 'profile' });
+  await pressControl(/Switch to provider/);
+
+  await pressControl('Switch');
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
 });
