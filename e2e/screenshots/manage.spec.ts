@@ -22,7 +22,12 @@ defineScreenshots('manage', { account, path: '/manage', variants: [...DATA_VARIA
 defineScreenshots('manage-day-one', {
   account,
   path: '/manage',
-  arrange: replaceResponse('/admin/setup', { hasBusiness: true, activeServiceKinds: [], hasProvider: false, isComplete: false }),
+  arrange: replaceResponse('/admin/setup', {
+    hasBusiness: true,
+    activeServiceKinds: [],
+    hasProvider: false,
+    isComplete: false,
+  }),
   variants: ['small', 'hindi'],
 });
 
@@ -34,7 +39,11 @@ const LIST_SCREENS = [
 
 for (const { name, path, apiPath } of LIST_SCREENS) {
   defineScreenshots(`manage-${name}`, { account, path, variants: DATA_VARIANTS });
-  defineScreenshots(`manage-${name}-empty`, { account, path, arrange: replaceResponse(apiPath, EMPTY_PAGE) });
+  defineScreenshots(`manage-${name}-empty`, {
+    account,
+    path,
+    arrange: replaceResponse(apiPath, EMPTY_PAGE),
+  });
 }
 
 defineScreenshots('manage-catalogue-add', {
@@ -58,11 +67,22 @@ defineScreenshots('manage-service-invalid', {
   arrange: (page, t) => pressControl(page, t('common.save')),
 });
 
-defineScreenshots('manage-service-not-found', { account, path: '/manage/services/edit?serviceId=absent' });
+defineScreenshots('manage-service-not-found', {
+  account,
+  path: '/manage/services/edit?serviceId=absent',
+});
 
-defineScreenshots('manage-business', { account, path: '/manage/business', variants: [...DATA_VARIANTS, 'tall'] });
+defineScreenshots('manage-business', {
+  account,
+  path: '/manage/business',
+  variants: [...DATA_VARIANTS, 'tall'],
+});
 
-defineScreenshots('manage-slot-hours', { account, path: '/manage/slot-hours', variants: DATA_VARIANTS });
+defineScreenshots('manage-slot-hours', {
+  account,
+  path: '/manage/slot-hours',
+  variants: DATA_VARIANTS,
+});
 
 defineScreenshots('manage-slot-hours-refused', {
   account,

@@ -2,7 +2,11 @@ import { createBooking, createSite } from '../support/api';
 import { openApp, pressControl } from '../support/app';
 import { expect, test } from '../support/fixtures';
 
-test('a customer deletes their account, and an admin erases it early', async ({ page, admin, customer }) => {
+test('a customer deletes their account, and an admin erases it early', async ({
+  page,
+  admin,
+  customer,
+}) => {
   const booking = await createBooking(customer, await createSite(customer));
   const eraseButton = page.getByRole('button', { name: `Erase now: ${customer.user.email}` });
   await openApp(page, customer, '/profile');
@@ -18,5 +22,8 @@ test('a customer deletes their account, and an admin erases it early', async ({ 
 
   await expect(page.getByText('Account erased')).toBeVisible();
   await expect(eraseButton).toBeHidden();
-  expect(await admin.fetchJson('GET', `/bookings/${booking.id}`)).toMatchObject({ status: 'cancelled', siteName: '—' });
+  expect(await admin.fetchJson('GET', `/bookings/${booking.id}`)).toMatchObject({
+    status: 'cancelled',
+    siteName: '—',
+  });
 });

@@ -56,13 +56,19 @@ async function bookCleaning(page) {
   await pressControl(page, 'Continue');
   await expect(page.getByRole('radio', { name: /Panel cleaning/ })).toBeChecked();
   await pressControl(page, 'Continue');
-  await page.getByRole('radio', { name: /^\w+day, \d+/ }).nth(2).click();
+  await page
+    .getByRole('radio', { name: /^\w+day, \d+/ })
+    .nth(2)
+    .click();
   await pressControl(page, 'Continue');
   await pressControl(page, /I agree to the service scope/, 'checkbox');
   await pressControl(page, 'Confirm');
 }
 
-test('an operator goes from an empty database to the first booking', async ({ page, emptyApiUrl }) => {
+test('an operator goes from an empty database to the first booking', async ({
+  page,
+  emptyApiUrl,
+}) => {
   test.slow();
   const applicant = await createApplicant(emptyApiUrl);
   const customer = await createAccount(emptyApiUrl);

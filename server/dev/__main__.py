@@ -87,4 +87,5 @@ def run_dev_server(
     serve_database(database_url, storage_directory, "0.0.0.0", empty=empty)
 
 
-typer.run(run_dev_server)
+if __name__ == "__main__":
+    typer.run(run_dev_server)

@@ -3,7 +3,12 @@ import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import { createGoogleIdentity } from './googleIdentity';
 
 jest.mock('@react-native-google-signin/google-signin', () => ({
-  GoogleSignin: { configure: jest.fn(), hasPlayServices: jest.fn(), signIn: jest.fn(), signOut: jest.fn() },
+  GoogleSignin: {
+    configure: jest.fn(),
+    hasPlayServices: jest.fn(),
+    signIn: jest.fn(),
+    signOut: jest.fn(),
+  },
 }));
 
 const SUCCESS = { type: 'success', data: { idToken: 'id-token' } };
@@ -11,7 +16,10 @@ const SUCCESS = { type: 'success', data: { idToken: 'id-token' } };
 it('configures Google with both client ids', () => {
   createGoogleIdentity('web-id', 'ios-id');
 
-  expect(GoogleSignin.configure).toHaveBeenCalledWith({ webClientId: 'web-id', iosClientId: 'ios-id' });
+  expect(GoogleSignin.configure).toHaveBeenCalledWith({
+    webClientId: 'web-id',
+    iosClientId: 'ios-id',
+  });
 });
 
 it('returns the ID token of the chosen account', async () => {
@@ -31,7 +39,9 @@ it('signs out of the previous account before it opens the chooser', async () => 
 
   await createGoogleIdentity('web-id').requestIdToken();
 
-  expect(GoogleSignin.signOut.mock.invocationCallOrder[0]).toBeLessThan(GoogleSignin.signIn.mock.invocationCallOrder[0]);
+  expect(GoogleSignin.signOut.mock.invocationCallOrder[0]).toBeLessThan(
+    GoogleSignin.signIn.mock.invocationCallOrder[0],
+  );
 });
 
 it('rejects a success without an ID token, so that it is not taken for a cancellation', async () => {

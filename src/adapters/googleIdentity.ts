@@ -10,7 +10,9 @@ export function createGoogleIdentity(webClientId: string, iosClientId?: string):
       // Without this, Android signs in to the previous account and shows no account chooser.
       await GoogleSignin.signOut();
       const response = await GoogleSignin.signIn();
-      return response.type === 'success' ? response.data.idToken : null;
+      if (response.type !== 'success') return null;
+      if (!response.data.idToken) throw new Error('Google returned no idToken; check webClientId');
+      return response.data.idToken;
     },
     async signOut() {
       await GoogleSignin.signOut();

@@ -26,7 +26,9 @@ it('opens the GPS point in the platform’s maps app', () => {
 it('searches for the encoded address when there is no GPS point', () => {
   openInMaps(ADDRESS);
 
-  expect(Linking.openURL).toHaveBeenCalledWith(`${MAPS_PREFIX}Plot%20%237%2C%20M%20%26%20M%20Road%20560001`);
+  expect(Linking.openURL).toHaveBeenCalledWith(
+    `${MAPS_PREFIX}Plot%20%237%2C%20M%20%26%20M%20Road%20560001`,
+  );
 });
 
 it('shows a toast when no app can open the URL', async () => {
@@ -35,5 +37,7 @@ it('shows a toast when no app can open the URL', async () => {
   openExternalUrl('upi://pay');
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(useToastStore.getState().toast).toEqual({ message: 'No app on this phone can open that.' });
+  expect(useToastStore.getState().toast).toEqual({
+    message: 'No app on this phone can open that.',
+  });
 });

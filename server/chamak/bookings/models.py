@@ -130,6 +130,13 @@ IS_ACTIVE = Booking.status.in_([literal_column(f"'{status}'") for status in ACTI
 
 class BookingEvent(Base):
     __tablename__ = "booking_events"
+    __table_args__ = (
+        Index(
+            "ix_booking_events_provider_reasons",
+            "provider_id",
+            postgresql_where=text("reason IS NOT NULL"),
+        ),
+    )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     booking_id: Mapped[UUID] = mapped_column(ForeignKey("bookings.id"), index=True)

@@ -8,6 +8,7 @@ from typing import Annotated, Any, Generic, TypeVar
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import Label, Row, Select, SQLColumnExpression, literal, tuple_
+from sqlalchemy.exc import DataError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from chamak.core.errors import InvalidInputError
@@ -65,7 +66,13 @@ async def fetch_page(
         statement = statement.where(key < boundary if descending else key > boundary)
     ordering = [label.desc() if descending else label for label in labels]
     statement = statement.add_columns(*labels).order_by(*ordering).limit(query.limit + 1)
-    rows = (await db.execute(statement)).all()
+    try:
+        rows = (await db.execute(statement)).all()
+    except DataError:
+        # A well-formed cursor can still hold U+0000, or an integer too large for its column.
+        if query.cursor:
+            raise InvalidInputError("cursor_invalid", field="cursor") from None
+        raise
     if len(rows) <= query.limit:
         return rows, None
     last_key = rows[query.limit - 1][-len(labels) :]

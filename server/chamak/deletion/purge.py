@@ -9,20 +9,20 @@ from uuid import UUID
 from sqlalchemy import delete, exists, func, or_, select, update
 
 from chamak.accounts.models import User
+from chamak.assistant.models import ChatMessage
 from chamak.bookings.models import Booking, BookingEvent
 from chamak.bookings.queries import select_has_active_booking
 from chamak.context import Context
-from chamak.assistant.models import ChatMessage
 from chamak.emails.queue import delete_queued_emails
+from chamak.invoices.models import Invoice
 from chamak.live.events import BOOKING_TOPICS, Topic, publish_change
 from chamak.notifications.service import delete_push_tokens, delete_user_notifications
-from chamak.tickets.models import Ticket
-from chamak.invoices.models import Invoice
 from chamak.payments.models import Payment
 from chamak.providers.models import ProviderProfile
 from chamak.reminders.models import Reminder
 from chamak.reports.models import Rating, Report
 from chamak.sites.models import Site
+from chamak.tickets.models import Ticket
 from chamak.uploads.models import Upload, UploadPurpose
 from chamak.uploads.service import delete_uploads
 

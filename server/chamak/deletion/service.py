@@ -13,13 +13,13 @@ from chamak.context import UserContext
 from chamak.core.errors import ConflictError, NotFoundError, UnauthorizedError
 from chamak.core.pagination import Page, PageQuery, fetch_page
 from chamak.deletion.purge import DELETION_TOPICS, purge_user
+from chamak.deletion.schedule import get_purge_date
+from chamak.deletion.schemas import DeletionEffects, DeletionReceipt, DeletionRequest
 from chamak.emails.models import EmailType
 from chamak.emails.queue import queue_email
 from chamak.live.events import close_user_sockets, publish_change
 from chamak.notifications.models import NotificationType
 from chamak.notifications.service import delete_push_tokens, notify_admins
-from chamak.deletion.schedule import get_purge_date
-from chamak.deletion.schemas import DeletionEffects, DeletionReceipt, DeletionRequest
 from chamak.providers.models import ProviderProfile
 from chamak.providers.review import unassign_provider_jobs
 from chamak.reminders.models import Reminder
@@ -82,7 +82,9 @@ async def close_provider_activity(context: UserContext) -> None:
 async def announce_deletion(context: UserContext) -> None:
     user_id = context.user_id
     purge_date = get_purge_date(context.now).isoformat()
-    await notify_admins(context, NotificationType.DELETION_REQUESTED, user_id, purge_date=purge_date)
+    await notify_admins(
+        context, NotificationType.DELETION_REQUESTED, user_id, purge_date=purge_date
+    )
     await queue_email(context, user_id, EmailType.DELETION_ACKNOWLEDGED, purge_date=purge_date)
     await publish_change(context, DELETION_TOPICS, to_admins=True)
 

@@ -12,6 +12,7 @@ from dev.sample_data.accounts import create_sample_accounts
 from dev.sample_data.bookings import create_sample_bookings
 from dev.sample_data.dispatch import create_sample_dispatch
 from dev.sample_data.learn import create_sample_content
+from dev.sample_data.manage import create_sample_manage_data
 from dev.sample_data.payments import create_sample_payments
 from dev.sample_data.tickets import create_sample_tickets
 
@@ -28,3 +29,4 @@ def load_sample_data(settings: Settings) -> None:
     # Sending the history's email would spend the server's first seconds on rendering PDFs.
     with open_session(settings.database_url) as session:
         session.execute(delete(QueuedEmail))
+        create_sample_manage_data(sample)

@@ -73,6 +73,14 @@ def create_customer_site(customer):
     )
 
 
+def import_customer_site(customer):
+    content = (
+        "Name,Type,Capacity (kW),Panel count,Roof type,Address,Pincode\n"
+        "Qustomer shop,commercial,8,16,rcc,9 Qustomer Lane,560001\n"
+    )
+    customer.fetch_json("POST", "/sites/import", files={"file": ("sites.csv", content)})
+
+
 def create_provider(admin):
     provider = scenarios.create_verified_provider(
         admin, "zrovider@example.com", businessName="Zrovider Solar"
@@ -102,7 +110,7 @@ def history(client, admin, service):
     )
     provider = create_provider(admin)
     site = create_customer_site(customer)
-    create_customer_site(customer)
+    import_customer_site(customer)
     bookings = [
         scenarios.create_booking(customer, site, service, f"2027-01-{day}") for day in (20, 21, 22)
     ]
@@ -110,6 +118,8 @@ def history(client, admin, service):
     scenarios.complete_booking(
         provider, bookings[0], notes="Washed by Zrovider Singh, 9877788899", issues="Tell Qustomer"
     )
+    payment = {"method": "upi", "transactionReference": "qustomer@bank"}
+    admin.fetch_json("PUT", f"/admin/bookings/{bookings[0]['id']}/payment", payment)
     rating = {"stars": 2, "comment": "Qustomer waited for Zrovider"}
     customer.fetch_json("POST", f"/bookings/{bookings[0]['id']}/rating", rating)
     interrupt_and_cancel_booking(admin, customer, provider, bookings[1])
@@ -124,6 +134,7 @@ def test_search_finds_personal_data_before_purge(history, db):
     assert find_table_matches(db, CUSTOMER_VALUES) >= {
         "users.email",
         "sites.lat",
+        "invoices.recipient_name",
         "chat_messages.body",
         "notifications.params",
         "queued_emails.params",
@@ -165,6 +176,14 @@ def test_completed_booking_keeps_date_service_and_amounts(admin, history):
 
     assert (booking["date"], booking["serviceName"]) == ("2027-01-20", "Panel cleaning")
     assert (booking["subtotal"], booking["gst"], booking["total"]) == (1100, 198, 1298)
+
+
+def test_invoice_keeps_number_after_customer_purge(admin, history):
+    delete_and_purge(admin, history.customer)
+
+    invoice = admin.fetch_json("GET", f"/bookings/{history.completed_booking['id']}/invoice")
+
+    assert invoice["number"] == "CH/26-27/000001"
 
 
 def test_provider_purge_keeps_customer_report_and_photos(admin, history):

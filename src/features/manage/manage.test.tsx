@@ -4,15 +4,28 @@ import { buildPage, mockRefusal, mockRoute } from '@test/api';
 import { fillField, pressControl, renderApp } from '@test/renderApp';
 
 const TEMPLATE = {
-  name: 'Panel cleaning', nameHi: null, kind: 'cleaning', sac: '998539',
-  inclusions: ['Soft-water wash'], inclusionsHi: null,
-  scope: 'Glass and frames.', scopeHi: null,
-  checklist: ['Panels are cool'], checklistHi: null,
+  name: 'Panel cleaning',
+  nameHi: null,
+  kind: 'cleaning',
+  sac: '998539',
+  inclusions: ['Soft-water wash'],
+  inclusionsHi: null,
+  scope: 'Glass and frames.',
+  scopeHi: null,
+  checklist: ['Panels are cool'],
+  checklistHi: null,
 };
 const SERVICE = { ...TEMPLATE, id: 'service-1', basePrice: 500, perKwPrice: 100, active: true };
 const BUSINESS = {
-  legalName: 'Chamak Solar Care', address: '4 Residency Road', state: 'Karnataka', gstin: '29AAPFU0939F1ZR',
-  signatory: 'Kavya Nair', phone: '1800 123 4567', email: 'help@example.com', accountsEmail: 'accounts@example.com', upiId: null,
+  legalName: 'Chamak Solar Care',
+  address: '4 Residency Road',
+  state: 'Karnataka',
+  gstin: '29AAPFU0939F1ZR',
+  signatory: 'Kavya Nair',
+  phone: '1800 123 4567',
+  email: 'help@example.com',
+  accountsEmail: 'accounts@example.com',
+  upiId: null,
 };
 const WEEKS = [
   { startDate: '2026-12-28', bookingCount: 40, completedCount: 38, revenue: 1234567 },
@@ -29,7 +42,12 @@ beforeEach(() => {
 
 describe('Manage tab', () => {
   it('shows the set-up progress on day one', async () => {
-    mockRoute('GET /admin/setup', { hasBusiness: true, activeServiceKinds: [], hasProvider: false, isComplete: false });
+    mockRoute('GET /admin/setup', {
+      hasBusiness: true,
+      activeServiceKinds: [],
+      hasProvider: false,
+      isComplete: false,
+    });
 
     await renderAsAdmin('manage');
 
@@ -56,7 +74,14 @@ describe('service editor', () => {
   it('shows the server’s quote for the typed prices', async () => {
     mockRoute('GET /admin/example-quote', ({ query }) => [
       200,
-      { basePrice: 700, perKwPrice: 100, billedKw: 3, subtotal: 1000, gst: 180, total: query.basePrice === '700' ? 1180 : 944 },
+      {
+        basePrice: 700,
+        perKwPrice: 100,
+        billedKw: 3,
+        subtotal: 1000,
+        gst: 180,
+        total: query.basePrice === '700' ? 1180 : 944,
+      },
     ]);
     await renderAsAdmin('manage/services/edit?serviceId=service-1');
 
@@ -87,7 +112,11 @@ describe('service editor', () => {
 it('shows a refused GSTIN beside its field', async () => {
   const message = 'The last character of this GSTIN does not match the rest.';
   mockRoute('GET /admin/business', { business: BUSINESS });
-  mockRefusal('PUT /admin/business', 422, { code: 'validation_failed', message, fields: { gstin: message } });
+  mockRefusal('PUT /admin/business', 422, {
+    code: 'validation_failed',
+    message,
+    fields: { gstin: message },
+  });
   await renderAsAdmin('manage/business');
 
   await pressControl('Save');
@@ -107,7 +136,13 @@ it('saves a changed slot time', async () => {
 });
 
 it('purges an account early after a confirmation', async () => {
-  const request = { userId: 'user-2', email: 'deepak@example.com', role: 'customer', requestedAt: '2027-01-05T04:30:00Z', purgeDate: '2027-01-30' };
+  const request = {
+    userId: 'user-2',
+    email: 'deepak@example.com',
+    role: 'customer',
+    requestedAt: '2027-01-05T04:30:00Z',
+    purgeDate: '2027-01-30',
+  };
   mockRoute('GET /admin/deletions', buildPage([request]));
   const purge = mockRoute('POST /admin/deletions/user-2/purge', () => [204]);
   await renderAsAdmin('manage/deletions');

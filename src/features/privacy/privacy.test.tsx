@@ -3,7 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { mockRefusal, mockRoute } from '@test/api';
 import { pressControl, renderApp } from '@test/renderApp';
 
-const EFFECTS = { cancelledBookingCount: 2, returnedJobCount: 0, purgeDate: '2027-02-04', isLastAdmin: false };
+const EFFECTS = {
+  cancelledBookingCount: 2,
+  returnedJobCount: 0,
+  purgeDate: '2027-02-04',
+  isLastAdmin: false,
+};
 
 async function confirmDeletion() {
   await pressControl('Delete my account');

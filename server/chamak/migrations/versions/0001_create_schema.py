@@ -852,6 +852,13 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_booking_events_booking_id"), "booking_events", ["booking_id"], unique=False
     )
+    op.create_index(
+        "ix_booking_events_provider_reasons",
+        "booking_events",
+        ["provider_id"],
+        unique=False,
+        postgresql_where=sa.text("reason IS NOT NULL"),
+    )
     op.create_table(
         "invoices",
         sa.Column("booking_id", sa.Uuid(), nullable=False),

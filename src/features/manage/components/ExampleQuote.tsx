@@ -3,17 +3,15 @@ import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Quote } from '@/api/generated';
-import { formatCapacity, formatRupees } from '@/lib/format';
+import { QuoteBreakdown } from '@/features/bookings/components/QuoteBreakdown';
+import { formatCapacity } from '@/lib/format';
 import {
-  Card,
-  Divider,
   ErrorNotice,
   FilterChip,
-  Overline,
   Row,
-  SkeletonBlock,
+  SectionHeader,
+  SkeletonCards,
   Text,
-  ValueRow,
 } from '@/shared/components';
 import { useDebouncedValue } from '@/shared/hooks/useDebouncedValue';
 
@@ -21,9 +19,8 @@ import { useExampleQuote } from '../hooks/useCatalogue';
 import { pricesSchema, type ServiceInput, type ServiceOutput } from '../serviceSchema';
 
 const EXAMPLE_CAPACITIES_KW = [3, 10, 100] as const;
-const QUOTE_HEIGHT = 110;
 
-function QuoteRows(props: {
+function ServerQuote(props: {
   prices: Pick<Quote, 'basePrice' | 'perKwPrice'>;
   capacityKw: number;
 }): ReactNode {
@@ -31,15 +28,8 @@ function QuoteRows(props: {
   const { data: quote, error, isPaused } = useExampleQuote(props.prices, props.capacityKw);
   if (isPaused) return <Text color="textMuted">{t('manage.service.exampleOffline')}</Text>;
   if (error) return <ErrorNotice error={error} />;
-  if (!quote) return <SkeletonBlock height={QUOTE_HEIGHT} />;
-  return (
-    <>
-      <ValueRow label={t('manage.service.subtotal')} value={formatRupees(quote.subtotal)} />
-      <ValueRow label={t('manage.service.gst')} value={formatRupees(quote.gst)} />
-      <Divider />
-      <ValueRow emphasized label={t('manage.service.total')} value={formatRupees(quote.total)} />
-    </>
-  );
+  if (!quote) return <SkeletonCards count={1} />;
+  return <QuoteBreakdown quote={quote} capacityKw={quote.billedKw} />;
 }
 
 /** The server's quote for the prices as they are typed. */
@@ -54,8 +44,8 @@ export function ExampleQuote({
   const perKwPrice = useDebouncedValue(useWatch({ control, name: 'perKwPrice' }));
   const prices = pricesSchema.safeParse({ basePrice, perKwPrice }).data;
   return (
-    <Card selected>
-      <Overline label={t('manage.service.example')} />
+    <>
+      <SectionHeader title={t('manage.service.example')} />
       <Row wrap gap="sm" role="radiogroup" aria-label={t('manage.service.exampleSize')}>
         {EXAMPLE_CAPACITIES_KW.map((value) => (
           <FilterChip
@@ -67,10 +57,10 @@ export function ExampleQuote({
         ))}
       </Row>
       {prices ? (
-        <QuoteRows prices={prices} capacityKw={capacityKw} />
+        <ServerQuote prices={prices} capacityKw={capacityKw} />
       ) : (
         <Text color="textMuted">{t('manage.service.exampleEmpty')}</Text>
       )}
-    </Card>
+    </>
   );
 }

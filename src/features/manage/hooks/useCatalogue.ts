@@ -3,8 +3,6 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 
 import {
   createService,
@@ -18,6 +16,7 @@ import {
   type ServiceTemplate,
 } from '@/api/generated';
 import { useApiMutation, useApiQuery } from '@/lib/queries';
+import { useClientId } from '@/shared/hooks/useClientId';
 
 export interface Catalogue {
   services: EditableService[];
@@ -49,12 +48,12 @@ export function useExampleQuote(
 export function useSaveService(
   serviceId: string | undefined,
 ): UseMutationResult<EditableService, Error, ServiceFields> {
-  const [id] = useState(() => randomUUID());
+  const { getId } = useClientId();
   return useApiMutation(
     (body: ServiceFields) =>
       serviceId
         ? updateService({ path: { service_id: serviceId }, body })
-        : createService({ body: { ...body, id } }),
+        : createService({ body: { ...body, id: getId(body) } }),
     { invalidates: ['services', 'providers'] },
   );
 }

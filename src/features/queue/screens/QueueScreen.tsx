@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { QueueItem } from '@/api/generated';
+import { SetupNotice } from '@/features/manage/components/SetupNotice';
 import { NotificationBell } from '@/features/notifications/components/NotificationBell';
 import { countDaysUntil, formatDate, formatRelativeDate } from '@/lib/dates';
 import { formatNumber, joinParts } from '@/lib/format';
@@ -121,6 +122,7 @@ export function QueueScreen(): ReactNode {
           renderItem={renderBooking}
           header={
             <>
+              <SetupNotice />
               <QueueStats />
               <SearchField label={t('queue.search')} value={searchText} onChange={setSearchText} />
               <FilterChips
