@@ -26,7 +26,7 @@ def load_sample_data(settings: Settings) -> None:
         create_sample_payments(sample)
         create_sample_tickets(sample)
         create_sample_content(sample)
+        create_sample_manage_data(sample)
     # Sending the history's email would spend the server's first seconds on rendering PDFs.
     with open_session(settings.database_url) as session:
         session.execute(delete(QueuedEmail))
-        create_sample_manage_data(sample)
