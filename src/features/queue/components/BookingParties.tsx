@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import type { AdminBookingDetail } from '@/api/generated';
 import { ContactRow } from '@/features/providers/components/ContactRow';
 import { formatTimestamp } from '@/lib/dates';
-import { joinParts } from '@/lib/format';
 import { openInMaps } from '@/lib/links';
 import { Button, Card, Divider, ListRow, Notice, Text } from '@/shared/components';
 
@@ -63,7 +62,7 @@ export function SiteCard({ booking }: BookingProps): ReactNode {
       <ListRow
         icon="location-outline"
         title={booking.siteName}
-        subtitle={joinParts(access.address, pincode)}
+        subtitle={`${access.address} ${pincode}`}
       />
       {access.accessNotes ? <Text color="textSecondary">{access.accessNotes}</Text> : null}
       {hasOwnContact ? (

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AdminBookingDetail, Escalation } from '@/api/generated';
-import { joinParts } from '@/lib/format';
 import { Button, Card, ListRow } from '@/shared/components';
 
 /** What the provider or the customer wrote, for an escalation that one of them caused. */
@@ -28,7 +27,7 @@ export function EscalationCard({ booking, onResolve }: EscalationCardProps): Rea
           icon="alert-circle-outline"
           tone="danger"
           title={t(`queue.escalations.${kind}.label`)}
-          subtitle={joinParts(getReportedText(booking, kind), t(`queue.escalations.${kind}.hint`))}
+          subtitle={getReportedText(booking, kind) ?? t(`queue.escalations.${kind}.hint`)}
         />
       ))}
       <Button

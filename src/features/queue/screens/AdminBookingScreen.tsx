@@ -48,14 +48,19 @@ function VisitCard({ booking }: { booking: AdminBookingDetail }): ReactNode {
   return (
     <Card dark>
       <Row wrap gap="sm" justify="space-between">
-        <Overline dark label={joinParts(booking.serviceName, formatCapacity(booking.capacityKw))} />
+        <Overline dark label={booking.serviceName} />
         <StatusChip status={booking.status} />
       </Row>
       <Column gap="none">
         <Text variant="heading" color="white">
           {formatDate(booking.date, 'longWithWeekday')}
         </Text>
-        <Text color="textMutedOnDark">{joinParts(t(`common.slots.${booking.slot}`), hours)}</Text>
+        <Text color="textMutedOnDark">
+          {joinParts(
+            hours ?? t(`common.slots.${booking.slot}`),
+            formatCapacity(booking.capacityKw),
+          )}
+        </Text>
       </Column>
     </Card>
   );

@@ -75,7 +75,7 @@ export function QueueScreen(): ReactNode {
   const renderBooking = (booking: QueueItem, previous: QueueItem | undefined): ReactNode => {
     const { date } = booking;
     const canSelectDate =
-      selectedCount > 0 && query.data?.some((item) => item.date === date && isReadyToAssign(item));
+      isSelectable && query.data?.some((item) => item.date === date && isReadyToAssign(item));
     return (
       <>
         {date !== previous?.date && (
