@@ -3,7 +3,7 @@
 from dev import scenarios
 from dev.pictures import create_id_card_photo
 from dev.sample_data.accounts import SampleAccounts, create_provider
-from dev.sample_data.bookings import book_visit
+from dev.sample_data.bookings import book_visit, upload_roof_photo
 
 PINCODES = ["560001", "560038", "560066"]
 
@@ -35,7 +35,12 @@ def create_sample_dispatch(sample: SampleAccounts) -> None:
 
     rated = book_visit(sample, customer, site, "cleaning", -3, provider)
     sample.set_clock(-3, 9)
-    scenarios.complete_booking(provider, rated)
+    scenarios.complete_booking(
+        provider,
+        rated,
+        beforePhotos=[upload_roof_photo(provider, is_dusty=True)],
+        afterPhotos=[upload_roof_photo(provider, is_dusty=False)],
+    )
     rating = {"stars": 2, "comment": "They came late and left streaks on two panels."}
     customer.fetch_json("POST", f"/bookings/{rated['id']}/rating", rating)
 
