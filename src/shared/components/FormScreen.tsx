@@ -16,6 +16,9 @@ interface FormScreenProps<Input extends FieldValues, Output> {
   title: string;
   form: UseFormReturn<Input, unknown, Output>;
   onSave: (values: Output) => Promise<unknown>;
+  saveLabel?: string;
+  savedMessage?: string;
+  isSaveDisabled?: boolean;
   children: ReactNode;
 }
 
@@ -24,6 +27,9 @@ export function FormScreen<Input extends FieldValues, Output>({
   title,
   form,
   onSave,
+  saveLabel,
+  savedMessage,
+  isSaveDisabled,
   children,
 }: FormScreenProps<Input, Output>): ReactNode {
   const { t } = useTranslation();
@@ -32,7 +38,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   const discardGuard = useDiscardGuard(isDirty);
   const submit = createSubmitHandler(form, async (values) => {
     await onSave(values);
-    showToast(t('common.saved'));
+    showToast(savedMessage ?? t('common.saved'));
     discardGuard.allowLeaving();
     navigation.goBack();
   });
@@ -45,7 +51,8 @@ export function FormScreen<Input extends FieldValues, Output>({
           <ErrorNotice error={errors.root?.message} />
           <Button
             requiresConnection
-            label={t('common.save')}
+            label={saveLabel ?? t('common.save')}
+            disabled={isSaveDisabled}
             loading={isSubmitting}
             onPress={submit}
           />

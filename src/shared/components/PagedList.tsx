@@ -23,12 +23,14 @@ interface PagedListProps<Item> {
   header?: ReactNode;
   empty: ReactElement;
   skeleton?: ReactNode;
+  /** Replaces the query's refetch on a pull, for a header that shows other queries. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 /** A virtualised list with paging, pull to refresh and every query state. Use in a `ListScreen`. */
 export function PagedList<Item>({ query, ...props }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
-  const refresh = usePullToRefresh(query.refetch);
+  const refresh = usePullToRefresh(props.onRefresh ?? query.refetch);
   const items = query.data ?? [];
   const fetchNextPage = (): void => {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();

@@ -1,5 +1,4 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useNavigation } from '@react-navigation/native';
 import { useIsMutating } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
@@ -7,18 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ProviderProfileResponse } from '@/api/generated';
 import { isPincode } from '@/lib/fieldSchemas';
-import { createSubmitHandler } from '@/lib/forms';
-import { showToast } from '@/lib/toast';
-import {
-  BackHeader,
-  Button,
-  Card,
-  ErrorNotice,
-  FormTextField,
-  Notice,
-  Screen,
-} from '@/shared/components';
-import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
+import { Card, FormScreen, FormTextField, Notice } from '@/shared/components';
 
 import {
   applicationSchema,
@@ -45,43 +33,27 @@ function StageNotice({ profile }: { profile: ProviderProfileResponse | null }): 
 
 export function ApplicationForm(props: { profile: ProviderProfileResponse | null }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { profile } = props;
   const form = useForm<ApplicationInput, unknown, ApplicationValues>({
     resolver: standardSchemaResolver(applicationSchema),
     defaultValues: toApplicationInput(profile),
   });
   const { control } = form;
-  const { errors, isDirty, isSubmitting } = form.formState;
   const pincodeCount = splitPincodes(useWatch({ control, name: 'pincodes' })).filter(
     isPincode,
   ).length;
   const isUploading = useIsMutating({ mutationKey: ID_UPLOAD_MUTATION_KEY }) > 0;
-  const discardGuard = useDiscardGuard(isDirty);
-  const saving = useSaveOwnProfile();
-  const submit = createSubmitHandler(form, async (values) => {
-    const savedProfile = await saving.mutateAsync(values);
-    const isInEffect = getApplicationStage(savedProfile) === 'verified';
-    showToast(t(isInEffect ? 'common.saved' : 'jobs.application.sent'));
-    discardGuard.allowLeaving();
-    navigation.goBack();
-  });
+  const { mutateAsync: saveProfile } = useSaveOwnProfile();
+  const isVerified = profile?.status === 'verified';
 
   return (
-    <Screen
-      header={<BackHeader title={t('jobs.application.title')} />}
-      footer={
-        <>
-          <ErrorNotice error={errors.root?.message} />
-          <Button
-            requiresConnection
-            label={t(profile?.status === 'verified' ? 'common.save' : 'jobs.application.submit')}
-            loading={isSubmitting}
-            disabled={isUploading}
-            onPress={submit}
-          />
-        </>
-      }
+    <FormScreen
+      title={t('jobs.application.title')}
+      form={form}
+      onSave={saveProfile}
+      saveLabel={t(isVerified ? 'common.save' : 'jobs.application.submit')}
+      savedMessage={t(isVerified ? 'common.saved' : 'jobs.application.sent')}
+      isSaveDisabled={isUploading}
     >
       <StageNotice profile={profile} />
       <Card>
@@ -127,7 +99,6 @@ export function ApplicationForm(props: { profile: ProviderProfileResponse | null
           )}
         />
       </Card>
-      {discardGuard.sheet}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -8,7 +8,7 @@ import { UnsentReports } from '@/features/report-draft/components/UnsentReports'
 import { useUnsentDrafts } from '@/features/report-draft/hooks/useDrafts';
 import { countDaysUntil, formatRelativeDate } from '@/lib/dates';
 import { formatNumber, joinParts } from '@/lib/format';
-import { invalidateTopics } from '@/lib/queryCache';
+import { queryClient } from '@/lib/queryCache';
 import {
   EmptyState,
   FilterChips,
@@ -76,11 +76,6 @@ export function JobList({ profile }: { profile: ProviderProfileResponse }): Reac
   const { t } = useTranslation();
   const [period, setPeriod] = useState<JobPeriod>('upcoming');
   const query = useJobs(period);
-  // Pulling the list also refreshes the counts and the rating above it.
-  const refetch: typeof query.refetch = () => {
-    invalidateTopics(['bookings', 'providers']);
-    return query.refetch({ cancelRefetch: false });
-  };
 
   const getGroupLabel = ({ date, slot }: JobListItem): string =>
     joinParts(
@@ -102,7 +97,8 @@ export function JobList({ profile }: { profile: ProviderProfileResponse }): Reac
   return (
     <ListScreen header={<ProviderHeader profile={profile} />}>
       <PagedList
-        query={{ ...query, refetch }}
+        query={query}
+        onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
         getKey={(job) => job.id}
         renderItem={renderJob}
         header={
