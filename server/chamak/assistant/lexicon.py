@@ -45,9 +45,18 @@ ANCHOR_CONCEPTS = frozenset(VOCABULARY["anchor_concepts"].split())
 CONTEXT_CONCEPTS = frozenset(VOCABULARY["context_concepts"].split())
 FUNCTION_CONCEPTS = frozenset(VOCABULARY["function_concepts"].split())
 GENERAL_CONCEPTS = frozenset(VOCABULARY["general_concepts"].split()) | FUNCTION_CONCEPTS
+HINDI_VERB_ENDINGS = tuple(VOCABULARY["hindi_verb_endings"].split())
 WORD_LISTS: dict[str, dict[str, str]] = {
     name: VOCABULARY[name] for name in (FILLER, OTHER_TOPIC, OTHER_OBJECT)
 } | read_data_file(DATA_DIRECTORY / "synonyms.toml")
+
+
+def read_word_list(path: Path) -> frozenset[str]:
+    lines = path.read_text(encoding="utf-8").splitlines()
+    return frozenset(word for line in lines if not line.startswith("#") for word in line.split())
+
+
+COMMON_ENGLISH_WORDS = read_word_list(DATA_DIRECTORY / "common_english.txt")
 
 
 def list_entries(language: Language | None = None) -> list[tuple[str, str]]:
@@ -113,10 +122,16 @@ class Lexicon:
         return None
 
     def resolve_word(self, word: str) -> str:
-        if len(word) == 1 and not has_devanagari(word):
+        if concept := self.find_exact_concept(word):
+            return concept
+        base_forms = list_base_forms(word)
+        if len(word) == 1 or not COMMON_ENGLISH_WORDS.isdisjoint(base_forms):
             return FILLER
-        concept = self.find_exact_concept(word) or self.find_misspelled_concept(word)
-        return concept or UNLISTED_PREFIX + build_sound_key(list_base_forms(word)[-1])
+        if concept := self.find_misspelled_concept(word):
+            return concept
+        if word.endswith(HINDI_VERB_ENDINGS):
+            return FILLER
+        return UNLISTED_PREFIX + build_sound_key(base_forms[-1])
 
     def match_first_term(self, words: list[str]) -> tuple[str, int]:
         """Return the term at the start of `words`, and the number of words that it spans."""

@@ -24,9 +24,9 @@ Vector = dict[str, float]
 SUBJECT_CONCEPTS = frozenset({"panel", "system"})
 
 # The values below are tuned with `python -m benchmarks.assistant`.
-FUNCTION_WEIGHT = 0.6
+FUNCTION_WEIGHT = 0.7
 # The share of an answer's score that comes from its closest example; the rest is from its profile.
-EXAMPLE_SHARE = 0.4
+EXAMPLE_SHARE = 0.5
 # What a term of an answer's own text adds to its profile, as a share of its examples.
 TEXT_CONCEPT_SHARE = 0.05
 TEXT_WORD_SHARE = 0.005
@@ -34,7 +34,7 @@ TEXT_WORD_SHARE = 0.005
 TYPICAL_SHARE = 0.33
 PROFILE_EXPONENT = 0.7
 UNKNOWN_WEIGHT = 2.0
-MIN_SCORE = 0.3
+MIN_SCORE = 0.38
 MIN_SCORE_OF_GENERAL_QUESTION = 0.65
 # A word that no answer knows suggests another subject, as "chandelier" does in "How do I clean a
 # chandelier?". These are the numbers of known terms that outweigh one unknown word.
@@ -43,8 +43,8 @@ EVIDENCE_WITH_CONTEXT = 0.6
 EVIDENCE_WITHOUT_CONTEXT = 2.5
 # A tip has no example questions, so it must contain most of the question.
 MIN_TIP_COVERAGE = 0.6
-TIP_COVERAGE_SHARE = 0.3
-TIP_TITLE_SHARE = 0.45
+TIP_COVERAGE_SHARE = 0.4
+TIP_TITLE_SHARE = 0.3
 TEXT_CACHE_SIZE = 1000
 
 

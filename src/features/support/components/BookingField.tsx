@@ -20,7 +20,7 @@ import {
 type BookingOutline = Pick<BookingListItem, 'reference' | 'siteName' | 'date'>;
 
 function describeBooking({ reference, siteName, date }: BookingOutline): string {
-  return joinParts(siteName, formatRelativeDate(date), reference);
+  return joinParts(reference, siteName, formatRelativeDate(date));
 }
 
 function BookingSheet(props: { onSelect: (id: string) => void; onClose: () => void }): ReactNode {

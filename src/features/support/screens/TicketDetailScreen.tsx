@@ -8,8 +8,8 @@ import { showToast } from '@/lib/toast';
 import type { ScreenProps } from '@/navigation/routes';
 import {
   BackHeader,
+  Button,
   ConfirmSheet,
-  IconButton,
   ListScreen,
   QueryFallback,
   Screen,
@@ -53,9 +53,10 @@ function LoadedTicket({ ticket }: { ticket: TicketResponse }): ReactNode {
   const [isClosing, setIsClosing] = useState(false);
   useReadReceipt(ticket);
   const closeButton = ticket.status !== 'closed' && (
-    <IconButton
-      icon="checkmark-done"
-      label={t('support.close.action')}
+    <Button
+      variant="link"
+      label={t('common.close')}
+      accessibilityLabel={t('support.close.action')}
       onPress={() => setIsClosing(true)}
     />
   );
