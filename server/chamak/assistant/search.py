@@ -5,6 +5,7 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from functools import cache, lru_cache
 from math import hypot, log
+from statistics import fmean
 
 from chamak.assistant.knowledge import ANSWERS, Answer
 from chamak.assistant.lexicon import (
@@ -25,6 +26,8 @@ SUBJECT_CONCEPTS = frozenset({"panel", "system"})
 
 # The values below are tuned with `python -m benchmarks.assistant`.
 FUNCTION_WEIGHT = 0.7
+# Favours the answers with more examples, which are those that people ask for more often.
+PRIOR_EXPONENT = 0.15
 # The share of an answer's score that comes from its closest example; the rest is from its profile.
 EXAMPLE_SHARE = 0.5
 # What a term of an answer's own text adds to its profile, as a share of its examples.
@@ -107,6 +110,10 @@ class AnswerIndex:
             for term, count in spread.items()
         }
         self.examples = [list(map(self.build_vector, examples)) for examples in example_terms]
+        mean_count = fmean(map(len, example_terms))
+        self.priors: list[float] = [
+            (len(terms) / mean_count) ** PRIOR_EXPONENT for terms in example_terms
+        ]
         self.profiles = [
             normalize_vector(
                 {
@@ -135,7 +142,7 @@ class AnswerIndex:
     def score_answer(self, question: Vector, index: int) -> float:
         closest = max(compute_dot_product(question, example) for example in self.examples[index])
         profile = compute_dot_product(question, self.profiles[index])
-        return EXAMPLE_SHARE * closest + (1 - EXAMPLE_SHARE) * profile
+        return self.priors[index] * (EXAMPLE_SHARE * closest + (1 - EXAMPLE_SHARE) * profile)
 
     def score_tip(self, question: Vector, tip: Answer) -> float:
         tip_terms = extract_answer_terms(tip)
