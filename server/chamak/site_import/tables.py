@@ -86,7 +86,8 @@ def collect_rows(rows: Rows, header: Header) -> dict[int, list[Cell]]:
     collected_rows = {}
     for row_number, row in enumerate(rows, header.row_number + 1):
         texts = [str(cell).strip() for cell in row]
-        if any(texts) and texts != header.titles and not is_label_row(texts):
+        has_content = any(normalize_term(text) for text in texts if text)
+        if has_content and texts != header.titles and not is_label_row(texts):
             collected_rows[row_number] = row
         if row_number > MAX_SCANNED_ROW_COUNT or len(collected_rows) > MAX_ROW_COUNT:
             raise PayloadTooLargeError("import_too_many_rows", limit=MAX_ROW_COUNT)

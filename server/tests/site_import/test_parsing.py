@@ -72,6 +72,7 @@ EQUIVALENT_FILES = {
     "empty rows": f"{HEADER}\n\n,,,,,,\n{ROW}\n ,,\n",
     "repeated header": CLEAN_TEXT + HEADER,
     "total row": CLEAN_TEXT + "Total,,5.5,10,,,",
+    "row of dashes": f"{HEADER}\n,,-,-,,,---\n{ROW}",
     "units row": f"{HEADER}\n,,(kW),nos,,,\n{ROW}",
     "full-width digits": CLEAN_TEXT.replace("5.5", "５．５"),
     "trailing null": CLEAN_TEXT.replace("school", "school\0"),
