@@ -30,7 +30,10 @@ async function saveScreenshot(page, name) {
 async function waitForContent(page) {
   await expect(page.getByRole('heading').first()).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  // A lazy image on a screen beneath the current one never loads.
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => image.complete || !image.checkVisibility()),
+  );
   await page.waitForLoadState('networkidle');
 }
 
