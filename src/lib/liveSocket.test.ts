@@ -5,7 +5,7 @@ import { ALL_TOPICS } from './queryCache';
 
 function connectSocket() {
   const callbacks = { onChange: jest.fn(), onDisconnect: jest.fn() };
-  const options = { apiUrl: 'https://api.example.com', token: 'token-1', ...callbacks };
+  const options = { apiUrl: 'https://api.example.com', getToken: () => 'token-1', ...callbacks };
   const disconnect = connectLiveSocket(options);
   const socket = FakeWebSocket.getLatest();
   socket.acceptConnection();

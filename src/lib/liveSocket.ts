@@ -9,7 +9,8 @@ const IDLE_TIMEOUT_MS = 60_000;
 
 interface LiveSocketOptions {
   apiUrl: string;
-  token: string;
+  /** Called for each connection, so that a renewed token needs no reconnection. */
+  getToken: () => string | undefined;
   /** Receives every topic on each connection, because the server replays nothing. */
   onChange: (topics: readonly Topic[]) => void;
   onDisconnect: (isUnauthorized: boolean) => void;
@@ -45,7 +46,7 @@ export function connectLiveSocket(options: LiveSocketOptions): () => void {
     socket = new WebSocket(`${options.apiUrl.replace(/^http/, 'ws')}/live`);
     restartTimer(scheduleReconnect, IDLE_TIMEOUT_MS);
     // In the URL, the token would reach the server's access log.
-    socket.onopen = () => socket.send(JSON.stringify({ token: options.token }));
+    socket.onopen = () => socket.send(JSON.stringify({ token: options.getToken() }));
     socket.onclose = ({ code }) => scheduleReconnect(code);
     socket.onmessage = ({ data }) => {
       restartTimer(scheduleReconnect, IDLE_TIMEOUT_MS);

@@ -7,6 +7,7 @@ import { getAdapters } from '@/lib/adapters';
 import { probeServer, useIsOnline } from '@/lib/connectivity';
 import { connectLiveSocket } from '@/lib/liveSocket';
 import { invalidateTopics } from '@/lib/queryCache';
+import { getSession } from '@/lib/session';
 import { useSession } from '@/lib/SessionContext';
 
 import { openSubject } from '../openSubject';
@@ -26,7 +27,6 @@ function useIsForeground(): boolean {
 
 /** Refetches what the server reports as changed. Returns true once the first attempt has ended. */
 export function useLiveSocket(): boolean {
-  const { token } = useSession();
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
   const [hasSettled, setHasSettled] = useState(false);
@@ -35,7 +35,7 @@ export function useLiveSocket(): boolean {
     if (!isOnline || !isForeground) return undefined;
     return connectLiveSocket({
       apiUrl: getAdapters().apiUrl,
-      token,
+      getToken: () => getSession()?.token,
       onChange(topics) {
         setHasSettled(true);
         invalidateTopics(topics);
@@ -50,7 +50,7 @@ export function useLiveSocket(): boolean {
         else probeServer();
       },
     });
-  }, [token, isOnline, isForeground]);
+  }, [isOnline, isForeground]);
 
   return hasSettled;
 }
