@@ -1,6 +1,6 @@
 """A user's own notifications."""
 
-from sqlalchemy import ColumnElement, func, select, update
+from sqlalchemy import ColumnElement, func, select, tuple_, update
 from sqlalchemy.dialects.postgresql import insert
 
 from chamak.context import UserContext
@@ -15,6 +15,7 @@ from chamak.reminders.texts import get_reminder_push_id, render_reminder
 
 # The bell shows "99+" from here on.
 MAX_UNREAD_COUNT = 100
+SORT_KEY = (Notification.created_at, Notification.id)
 
 
 def build_inbox_condition(context: UserContext, query: InboxQuery) -> ColumnElement[bool]:
@@ -51,9 +52,7 @@ async def list_notifications(
     context: UserContext, query: NotificationQuery
 ) -> Page[NotificationResponse]:
     statement = select(Notification).where(build_inbox_condition(context, query))
-    rows, next_cursor = await fetch_page(
-        context.db, statement, query, [Notification.id], descending=True
-    )
+    rows, next_cursor = await fetch_page(context.db, statement, query, SORT_KEY, descending=True)
     items = [build_response(row.Notification, context.language) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
 
@@ -76,12 +75,13 @@ async def mark_notification_read(context: UserContext, notification_id: int) -> 
 
 
 async def mark_all_notifications_read(context: UserContext, last_id: int) -> None:
+    last_key = select(*SORT_KEY).where(Notification.id == last_id).correlate(None).scalar_subquery()
     await context.db.execute(
         update(Notification)
         .where(
             build_inbox_condition(context, InboxQuery()),
             Notification.read_at.is_(None),
-            Notification.id <= last_id,
+            tuple_(*SORT_KEY) <= last_key,
         )
         .values(read_at=context.now)
         .execution_options(synchronize_session=False)

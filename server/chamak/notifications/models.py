@@ -44,7 +44,7 @@ class NotificationType(StrEnum):
 class Notification(Base):
     __tablename__ = "notifications"
     __table_args__ = (
-        Index(None, "user_id", "role", "id"),
+        Index(None, "user_id", "role", "created_at", "id"),
         Index(
             "ix_notifications_unread", "user_id", "role", postgresql_where=text("read_at IS NULL")
         ),

@@ -258,9 +258,9 @@ def upgrade() -> None:
         postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_index(
-        op.f("ix_notifications_user_id_role_id"),
+        op.f("ix_notifications_user_id_role_created_at_id"),
         "notifications",
-        ["user_id", "role", "id"],
+        ["user_id", "role", "created_at", "id"],
         unique=False,
     )
     op.create_table(
