@@ -1,5 +1,6 @@
 """The `chamak` command."""
 
+import asyncio
 import json
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -16,9 +17,11 @@ from sqlalchemy.orm import Session
 from chamak.accounts.admins import AdminChangeError, grant_admin_role, revoke_admin_role
 from chamak.adapters import create_production_adapters
 from chamak.core.database import build_driver_url
+from chamak.core.errors import UnavailableError
 from chamak.core.settings import DatabaseSettings, Settings
+from chamak.core.storage import Storage
 from chamak.main import create_api, create_app
-from chamak.migrations import upgrade_database
+from chamak.migrations import has_pending_migrations, upgrade_database
 
 MAX_SOCKET_MESSAGE_BYTES = 4096
 
@@ -56,6 +59,17 @@ def open_session() -> Iterator[Session]:
     engine.dispose()
 
 
+def check_dependencies(settings: Settings) -> None:
+    """Exit with a one-line reason, instead of starting a server that cannot answer."""
+    with report_command_errors():
+        if has_pending_migrations(settings.database_url):
+            raise SystemExit("The database schema is out of date. Run `chamak migrate` first.")
+    try:
+        asyncio.run(Storage(settings.storage_url).create_root())
+    except UnavailableError as error:
+        raise SystemExit(f"Cannot use the storage at STORAGE_URL: {error.__cause__}") from None
+
+
 def create_production_app() -> FastAPI:
     settings = load_settings(Settings)
     return create_app(settings, create_production_adapters(settings))
@@ -64,7 +78,7 @@ def create_production_app() -> FastAPI:
 @cli.command("serve")
 def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
     """Serve the API."""
-    load_settings(Settings)
+    check_dependencies(load_settings(Settings))
     uvicorn.run(
         "chamak.cli:create_production_app",
         factory=True,

@@ -5,6 +5,7 @@ from typer.testing import CliRunner
 
 from chamak.cli import cli
 from dev import scenarios
+from dev.databases import create_temporary_database
 
 VALID_ENVIRONMENT = {
     "DATABASE_URL": "postgresql:///unused",
@@ -26,10 +27,26 @@ def run_command(database_url, db):
     return lambda *arguments: CliRunner().invoke(cli, arguments, env={"DATABASE_URL": database_url})
 
 
-def test_serve_starts_with_valid_settings(run_uvicorn):
-    CliRunner().invoke(cli, ["serve"], env=VALID_ENVIRONMENT)
+def test_serve_starts_with_valid_settings(run_uvicorn, database_url):
+    CliRunner().invoke(cli, ["serve"], env=VALID_ENVIRONMENT | {"DATABASE_URL": database_url})
 
     run_uvicorn.assert_called_once()
+
+
+def test_serve_refuses_unmigrated_database(run_uvicorn):
+    with create_temporary_database("base") as url:
+        result = CliRunner().invoke(cli, ["serve"], env=VALID_ENVIRONMENT | {"DATABASE_URL": url})
+
+    assert "Run `chamak migrate` first" in result.output
+
+
+def test_serve_refuses_unusable_storage(run_uvicorn, database_url, tmp_path):
+    (tmp_path / "file").touch()
+    environment = {"DATABASE_URL": database_url, "STORAGE_URL": str(tmp_path / "file")}
+
+    result = CliRunner().invoke(cli, ["serve"], env=VALID_ENVIRONMENT | environment)
+
+    assert "Cannot use the storage at STORAGE_URL" in result.output
 
 
 @pytest.mark.parametrize(

@@ -73,6 +73,10 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+        # FastAPI reports a failure to write an upload's temporary file as a malformed body.
+        if isinstance(error.__cause__, OSError):
+            logger.error("Temporary directory unavailable: %r", error.__cause__)
+            return build_generic_response(request, 503, "storage_unavailable")
         code = HTTP_ERROR_CODES.get(error.status_code, "request_malformed")
         response = build_generic_response(request, error.status_code, code)
         response.headers.update(error.headers or {})

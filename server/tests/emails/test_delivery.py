@@ -1,6 +1,5 @@
 """These tests send through a real SMTP server on the loopback interface."""
 
-import socket
 from dataclasses import replace
 from email import message_from_bytes, policy
 
@@ -15,6 +14,7 @@ from chamak.emails.models import EmailType, QueuedEmail
 from chamak.emails.queue import queue_email
 from dev import scenarios
 from tests.concurrency import run_concurrently
+from tests.network import find_free_port
 
 
 class RecordingHandler:
@@ -29,11 +29,6 @@ class RecordingHandler:
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
         self.recipients.extend(envelope.rcpt_tos)
         return "250 OK"
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
 
 
 @pytest.fixture(autouse=True)
