@@ -5,7 +5,7 @@ from datetime import date
 from typing import Any
 from uuid import uuid4
 
-from fastapi.testclient import TestClient
+from httpx2 import Client
 
 from dev.fakes import DEV_TOKEN_PREFIX
 from dev.pictures import create_blank_photo
@@ -48,7 +48,7 @@ SERVICE_FIELDS: Json = {
 class ApiUser:
     """A signed-in user of the API."""
 
-    client: TestClient
+    client: Client
     id: str
     email: str
     token: str
@@ -66,7 +66,7 @@ class ApiUser:
         return response.json() if response.content else None
 
 
-def sign_in_user(client: TestClient, email: str | None = None, **profile: object) -> ApiUser:
+def sign_in_user(client: Client, email: str | None = None, **profile: object) -> ApiUser:
     """Sign in and complete onboarding. The default `email` is a new account."""
     email = email or f"{uuid4().hex}@example.com"
     session = client.post("/auth/google", json={"idToken": DEV_TOKEN_PREFIX + email}).json()
