@@ -61,7 +61,8 @@ async def open_context(
 async def authenticate_user(context: Context, token: str) -> UserContext:
     """Take the role and the deletion state from the database, never from `token`."""
     user_id = decode_session_token(token, context.runtime.settings.session_secret)
-    role = await context.db.scalar(SELECT_ACTIVE_ROLE, {"user_id": user_id})
+    connection = await context.db.connection()
+    role = await connection.scalar(SELECT_ACTIVE_ROLE, {"user_id": user_id})
     if role is None:
         raise UnauthorizedError("session_invalid")
     return UserContext(context.runtime, context.db, context.now, context.language, user_id, role)

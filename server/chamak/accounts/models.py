@@ -17,6 +17,11 @@ class Role(StrEnum):
 class User(Base):
     __tablename__ = "users"
     __table_args__ = (
+        Index(
+            "ix_users_current_providers",
+            "id",
+            postgresql_where=text("role = 'provider' AND deletion_requested_at IS NULL"),
+        ),
         Index("ix_users_admins", "id", postgresql_where=text("role = 'admin'")),
         Index(
             "ix_users_awaiting_purge",

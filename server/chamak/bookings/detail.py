@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import case, select
+from sqlalchemy import bindparam, case, select
 
 from chamak.accounts.models import Role
 from chamak.bookings.calendar import get_change_deadline
@@ -16,7 +16,7 @@ from chamak.bookings.listing import (
     is_site_access_visible,
 )
 from chamak.bookings.models import ACTIVE_STATUSES, Booking, BookingEvent, BookingEventType
-from chamak.bookings.queries import build_visibility_condition
+from chamak.bookings.queries import build_role_condition
 from chamak.bookings.schemas import BookingDetail, BookingEventResponse, SiteAccess
 from chamak.context import UserContext
 from chamak.core.errors import NotFoundError
@@ -39,6 +39,15 @@ SELECT_DETAIL = (
     )
     .outerjoin(Report, Report.booking_id == Booking.id)
     .outerjoin(Rating, Rating.booking_id == Booking.id)
+    .where(Booking.id == bindparam("booking_id"))
+)
+SELECT_DETAIL_BY_ROLE = {
+    role: SELECT_DETAIL.where(build_role_condition(role, bindparam("user_id"))) for role in Role
+}
+SELECT_EVENTS = (
+    select(BookingEvent)
+    .where(BookingEvent.booking_id == bindparam("booking_id"))
+    .order_by(BookingEvent.id)
 )
 
 
@@ -51,11 +60,6 @@ def get_visible_reason(context: UserContext, event: BookingEvent) -> str | None:
 
 
 async def list_events(context: UserContext, booking_id: UUID) -> list[BookingEventResponse]:
-    statement = (
-        select(BookingEvent).where(BookingEvent.booking_id == booking_id).order_by(BookingEvent.id)
-    )
-    if context.role is not Role.ADMIN:
-        statement = statement.where(BookingEvent.type != BookingEventType.ESCALATION_RESOLVED)
     return [
         BookingEventResponse(
             type=event.type,
@@ -63,7 +67,8 @@ async def list_events(context: UserContext, booking_id: UUID) -> list[BookingEve
             reason=get_visible_reason(context, event),
             created_at=event.created_at,
         )
-        for event in await context.db.scalars(statement)
+        for event in await context.db.scalars(SELECT_EVENTS, {"booking_id": booking_id})
+        if context.role is Role.ADMIN or event.type is not BookingEventType.ESCALATION_RESOLVED
     ]
 
 
@@ -82,8 +87,8 @@ def build_report_response(report: Report, checklist_items: list[str]) -> ReportR
 
 
 async def get_booking_detail(context: UserContext, booking_id: UUID) -> BookingDetail:
-    statement = SELECT_DETAIL.where(Booking.id == booking_id, build_visibility_condition(context))
-    row = (await context.db.execute(statement)).first()
+    parameters = {"booking_id": booking_id, "user_id": context.user_id}
+    row = (await context.db.execute(SELECT_DETAIL_BY_ROLE[context.role], parameters)).first()
     if row is None:
         raise NotFoundError("booking_not_found")
     booking: Booking = row.Booking

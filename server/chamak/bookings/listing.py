@@ -1,8 +1,9 @@
 """Reads bookings as list rows."""
 
+from functools import cache
 from typing import Any
 
-from sqlalchemy import Row, case, func, select
+from sqlalchemy import Row, bindparam, case, func, select
 from sqlalchemy.orm import aliased
 
 from chamak.accounts.models import Role, User
@@ -14,13 +15,13 @@ from chamak.bookings.models import (
     BookingEventType,
     BookingStatus,
 )
-from chamak.bookings.queries import build_visibility_condition
+from chamak.bookings.queries import build_role_condition
 from chamak.bookings.references import encode_reference
 from chamak.bookings.schemas import BookingListItem, BookingQuery, SiteAccess
 from chamak.bookings.transitions import TRANSITIONS
 from chamak.context import UserContext
 from chamak.core.messages import select_translation
-from chamak.core.pagination import Page, fetch_page
+from chamak.core.pagination import Page, Paginator
 from chamak.providers.models import ProviderProfile, ProviderStatus
 from chamak.sites.models import Site
 
@@ -106,21 +107,29 @@ def build_list_item(context: UserContext, row: BookingRow) -> BookingListItem:
     return BookingListItem.model_validate(fields)
 
 
-async def list_bookings(context: UserContext, query: BookingQuery) -> Page[BookingListItem]:
+@cache
+def get_paginator(
+    role: Role, period: str | None, status: BookingStatus | None, *, has_site_filter: bool
+) -> Paginator:
     """Upcoming bookings are sorted by ascending date, and all others by descending date."""
-    statement = SELECT_SUMMARIES_WITH_ACCESS if context.role is Role.PROVIDER else SELECT_SUMMARIES
-    conditions = [build_visibility_condition(context)]
-    if query.period:
-        conditions.append(IS_ACTIVE if query.period == "upcoming" else ~IS_ACTIVE)
-    if query.status:
-        conditions.append(Booking.status == query.status)
-    if query.site_id:
-        conditions.append(Booking.site_id == query.site_id)
-    rows, next_cursor = await fetch_page(
-        context.db,
-        statement.where(*conditions),
-        query,
-        [Booking.date, Booking.number],
-        descending=query.period != "upcoming",
+    statement = SELECT_SUMMARIES_WITH_ACCESS if role is Role.PROVIDER else SELECT_SUMMARIES
+    conditions = [build_role_condition(role, bindparam("user_id"))]
+    if period:
+        conditions.append(IS_ACTIVE if period == "upcoming" else ~IS_ACTIVE)
+    if status:
+        conditions.append(Booking.status == status)
+    if has_site_filter:
+        conditions.append(Booking.site_id == bindparam("site_id"))
+    sort_key = [Booking.date, Booking.number]
+    return Paginator(statement.where(*conditions), sort_key, descending=period != "upcoming")
+
+
+async def list_bookings(context: UserContext, query: BookingQuery) -> Page[BookingListItem]:
+    paginator = get_paginator(
+        context.role, query.period, query.status, has_site_filter=query.site_id is not None
+    )
+    # The rows hold no ORM objects, so the session's connection can read them at less cost.
+    rows, next_cursor = await paginator.fetch_page(
+        await context.db.connection(), query, user_id=context.user_id, site_id=query.site_id
     )
     return Page(items=[build_list_item(context, row) for row in rows], next_cursor=next_cursor)

@@ -78,6 +78,14 @@ class Booking(ClientCreated, ServiceTerms, Base):
             postgresql_where=ACTIVE_CONDITION,
         ),
         Index(
+            "ix_bookings_site_active",
+            "site_id",
+            "service_kind",
+            "date",
+            postgresql_include=["customer_id", "status"],
+            postgresql_where=ACTIVE_CONDITION,
+        ),
+        Index(
             "ix_bookings_provider_active",
             "provider_id",
             "date",

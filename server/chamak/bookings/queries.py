@@ -3,7 +3,7 @@
 from typing import NoReturn
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, or_, select, true
+from sqlalchemy import BindParameter, ColumnElement, Select, exists, or_, select, true
 
 from chamak.accounts.models import Role
 from chamak.bookings.models import IS_ACTIVE, Booking, BookingEvent
@@ -12,20 +12,24 @@ from chamak.core.errors import ConflictError, NotFoundError
 from chamak.providers.models import ProviderProfile, ProviderStatus
 
 
-def build_visibility_condition(context: UserContext) -> ColumnElement[bool]:
-    if context.role is Role.CUSTOMER:
-        return Booking.customer_id == context.user_id
-    if context.role is Role.PROVIDER:
+def build_role_condition(role: Role, user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
+    if role is Role.CUSTOMER:
+        return Booking.customer_id == user_id
+    if role is Role.PROVIDER:
         is_verified = (
             exists()
             .where(
-                ProviderProfile.user_id == context.user_id,
+                ProviderProfile.user_id == user_id,
                 ProviderProfile.status == ProviderStatus.VERIFIED,
             )
             .correlate(None)
         )
-        return (Booking.provider_id == context.user_id) & is_verified
+        return (Booking.provider_id == user_id) & is_verified
     return true()
+
+
+def build_visibility_condition(context: UserContext) -> ColumnElement[bool]:
+    return build_role_condition(context.role, context.user_id)
 
 
 def select_has_active_booking(user_id: UUID) -> Select[bool]:

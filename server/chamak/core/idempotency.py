@@ -1,15 +1,20 @@
 """Recognises the retry of a create call by its client-generated id."""
 
+from functools import cache
 from hashlib import sha256
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, Uuid, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped
 
 from chamak.core.database import PrimaryKey
 from chamak.core.errors import ConflictError
 from chamak.core.schemas import CreateRequest
+
+LOCK_ID = select(
+    func.pg_advisory_xact_lock(func.uuid_hash_extended(bindparam("id", type_=Uuid()), 0))
+)
 
 
 class ClientCreated:
@@ -23,6 +28,11 @@ def compute_request_digest(user_id: UUID, body: CreateRequest) -> bytes:
     return sha256(user_id.bytes + body.model_dump_json().encode()).digest()
 
 
+@cache
+def select_request_digest(model: type[ClientCreated]) -> Select[bytes | None]:
+    return select(model.request_digest).where(model.id == bindparam("id"))
+
+
 async def find_retried_id(
     db: AsyncSession, model: type[ClientCreated], user_id: UUID, body: CreateRequest
 ) -> UUID | None:
@@ -32,8 +42,10 @@ async def find_retried_id(
     """
     if body.id is None:
         return None
-    await db.execute(select(func.pg_advisory_xact_lock(func.uuid_hash_extended(body.id, 0))))
-    row = (await db.execute(select(model.request_digest).where(model.id == body.id))).first()
+    connection = await db.connection()
+    await connection.execute(LOCK_ID, {"id": body.id})
+    statement = select_request_digest(model)  # type: ignore[arg-type]  # A class is hashable.
+    row = (await connection.execute(statement, {"id": body.id})).first()
     if row is None:
         return None
     if row.request_digest != compute_request_digest(user_id, body):

@@ -3,7 +3,6 @@
 from datetime import date, timedelta
 
 from sqlalchemy import exists, func, literal_column, select
-from sqlalchemy.dialects.postgresql import array
 
 from chamak.bookings.models import Booking, BookingStatus
 from chamak.business.service import find_business
@@ -40,9 +39,10 @@ DEMAND = (
     .group_by(Booking.pincode)
     .subquery()
 )
-SELECT_COVERAGE_GAPS = select(DEMAND).where(
-    ~exists().where(ProviderProfile.pincodes.contains(array([DEMAND.c.pincode])), IS_ASSIGNABLE)
+COVERAGE = (
+    select(func.unnest(ProviderProfile.pincodes).label("pincode")).where(IS_ASSIGNABLE).subquery()
 )
+SELECT_COVERAGE_GAPS = select(DEMAND).where(~exists().where(COVERAGE.c.pincode == DEMAND.c.pincode))
 
 
 async def get_setup_status(context: Context) -> SetupStatus:

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import SQLColumnExpression, func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, TextClause, func, select
 
 from chamak.accounts.models import User
 from chamak.accounts.search import extract_digits
@@ -24,7 +24,7 @@ from chamak.providers.schemas import (
 
 SELECT_PROVIDERS = select(ProviderProfile, User).join(User).where(IS_CURRENT_PROVIDER)
 
-VIEW_CONDITIONS = {
+VIEW_CONDITIONS: dict[str, TextClause | ColumnElement[bool]] = {
     "review": AWAITS_REVIEW_CONDITION,
     "verified": ProviderProfile.status == ProviderStatus.VERIFIED,
     "rejected": ProviderProfile.status == ProviderStatus.REJECTED,

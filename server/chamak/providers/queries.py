@@ -1,6 +1,6 @@
-from sqlalchemy import ColumnElement, and_, exists, or_
+from sqlalchemy import ColumnElement, and_, exists, literal_column, select, union
 
-from chamak.accounts.models import Role, User
+from chamak.accounts.models import User
 from chamak.accounts.search import build_text_match, build_user_match
 from chamak.providers.models import ProviderProfile, ProviderStatus
 
@@ -9,7 +9,8 @@ IS_CURRENT_PROVIDER = (
     exists()
     .where(
         User.id == ProviderProfile.user_id,
-        User.role == Role.PROVIDER,
+        # A literal, because a prepared statement cannot match a partial index by parameter.
+        User.role == literal_column("'provider'"),
         User.deletion_requested_at.is_(None),
     )
     .correlate(ProviderProfile)
@@ -23,5 +24,12 @@ def build_eligibility_condition(pincode: str) -> ColumnElement[bool]:
 
 
 def build_provider_match(search: str) -> ColumnElement[bool]:
-    """Match the business name, or the name or phone of the profile's joined `User`."""
-    return or_(build_text_match(ProviderProfile.business_name, search), build_user_match(search))
+    """Match the business name, or the name or phone of the profile's user."""
+    matches_business = build_text_match(ProviderProfile.business_name, search)
+    # An OR across the two tables could use no index of either.
+    return ProviderProfile.user_id.in_(
+        union(
+            select(ProviderProfile.user_id).where(matches_business).correlate(None),
+            select(User.id).where(build_user_match(search)).correlate(None),
+        )
+    )

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
 
 from fastapi.testclient import TestClient
+from httpx2 import Client
 
 from chamak.core.clock import INDIA_TIMEZONE, to_business_date
 from dev import scenarios
@@ -45,7 +46,7 @@ def create_services(admin: ApiUser) -> dict[str, Json]:
 
 
 def create_provider(
-    client: TestClient, email: str, name: str, phone: str, **application: object
+    client: Client, email: str, name: str, phone: str, **application: object
 ) -> ApiUser:
     provider = scenarios.sign_in_user(client, email, role="provider", name=name, phone=phone)
     document_id = scenarios.upload_photo(provider, "id_document", create_id_card_photo())

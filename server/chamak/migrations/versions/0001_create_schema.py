@@ -151,6 +151,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("deletion_requested_at IS NOT NULL AND purged_at IS NULL"),
     )
+    op.create_index(
+        "ix_users_current_providers",
+        "users",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("role = 'provider' AND deletion_requested_at IS NULL"),
+    )
     op.create_index(op.f("ix_users_email"), "users", ["email"], unique=False)
     op.create_index(
         "ix_users_search",
@@ -633,6 +640,14 @@ def upgrade() -> None:
         "bookings",
         ["status", "date", "number"],
         unique=False,
+        postgresql_where=sa.text("status IN ('requested', 'assigned', 'in_progress')"),
+    )
+    op.create_index(
+        "ix_bookings_site_active",
+        "bookings",
+        ["site_id", "service_kind", "date"],
+        unique=False,
+        postgresql_include=["customer_id", "status"],
         postgresql_where=sa.text("status IN ('requested', 'assigned', 'in_progress')"),
     )
     op.create_index(
