@@ -18,6 +18,7 @@ from chamak.accounts.admins import AdminChangeError, grant_admin_role, revoke_ad
 from chamak.adapters import create_production_adapters
 from chamak.core.database import build_driver_url
 from chamak.core.errors import UnavailableError
+from chamak.core.logs import LOGGING_CONFIG
 from chamak.core.settings import DatabaseSettings, Settings
 from chamak.core.storage import Storage
 from chamak.main import create_api, create_app
@@ -85,6 +86,9 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> No
         host=host,
         port=port,
         workers=workers,
+        log_config=LOGGING_CONFIG,
+        # uvicorn's access log holds query strings. RequestLogMiddleware replaces it.
+        access_log=False,
         # Socket messages are tiny, and a compression context costs memory for each socket.
         ws_per_message_deflate=False,
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,

@@ -6,9 +6,12 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
+from starlette.types import ASGIApp
 
 from chamak.adapters import Adapters
+from chamak.core.body_limit import BodyLimitErrorMiddleware
 from chamak.core.error_handlers import ERROR_RESPONSES, register_error_handlers
+from chamak.core.logs import RequestLogMiddleware
 from chamak.core.settings import Settings
 from chamak.live.hub import run_hub
 from chamak.routers import ROUTERS
@@ -17,6 +20,12 @@ from chamak.scheduler import run_scheduler
 
 # A route that accepts a file sets its own limit.
 MAX_REQUEST_BYTES = 256 * 1024
+
+
+class Application(FastAPI):
+    def build_middleware_stack(self) -> ASGIApp:
+        # `add_middleware` would put these inside the layers that send a 413 and a 500.
+        return RequestLogMiddleware(BodyLimitErrorMiddleware(super().build_middleware_stack()))
 
 
 def get_operation_id(route: APIRoute) -> str:
@@ -35,7 +44,7 @@ async def manage_runtime(app: FastAPI) -> AsyncIterator[None]:
 
 def create_api() -> FastAPI:
     """Return the application without a runtime, which suffices for the OpenAPI document."""
-    app = FastAPI(
+    app = Application(
         title="Chamak",
         lifespan=manage_runtime,
         responses=ERROR_RESPONSES,
