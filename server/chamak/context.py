@@ -68,6 +68,11 @@ async def authenticate_user(context: Context, token: str) -> UserContext:
     return UserContext(context.runtime, context.db, context.now, context.language, user_id, role)
 
 
+def count_write(context: UserContext) -> None:
+    max_per_minute = context.runtime.settings.max_writes_per_minute
+    context.runtime.rate_limiter.count_request(f"write:{context.user_id}", max_per_minute)
+
+
 async def provide_public_context(request: Request) -> AsyncIterator[Context]:
     async with open_context(request.app.state.runtime, get_request_language(request)) as context:
         yield context
@@ -83,6 +88,8 @@ def require_role(*roles: Role) -> Callable[..., AsyncIterator[UserContext]]:
         language = get_request_language(request)
         async with open_context(request.app.state.runtime, language) as context:
             user_context = await authenticate_user(context, credentials.credentials)
+            if request.method != "GET":
+                count_write(user_context)
             if user_context.role not in roles:
                 raise ForbiddenError("role_forbidden")
             yield user_context

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from chamak.adapters import Adapters
 from chamak.core.database import create_database_engine
+from chamak.core.rate_limits import RateLimiter
 from chamak.core.settings import Settings
 from chamak.core.storage import Storage
 
@@ -18,4 +19,5 @@ class Runtime:
     def __post_init__(self) -> None:
         self.engine = create_database_engine(self.settings)
         self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
+        self.rate_limiter = RateLimiter()
         self.storage = Storage(self.settings.storage_url)

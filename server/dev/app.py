@@ -11,6 +11,9 @@ from chamak.main import create_app
 from dev.controls import router as controls_router
 from dev.fakes import FakeAdapters
 
+# Sample data, tests and benchmarks send requests faster than a person can.
+UNREACHABLE_LIMIT = 1_000_000
+
 
 def create_dev_settings(database_url: str, storage_directory: Path, *, run_jobs: bool) -> Settings:
     return Settings(
@@ -19,6 +22,9 @@ def create_dev_settings(database_url: str, storage_directory: Path, *, run_jobs:
         google_client_ids=["development.apps.googleusercontent.com"],
         storage_url=str(storage_directory),
         run_jobs=run_jobs,
+        max_sign_ins_per_minute=UNREACHABLE_LIMIT,
+        max_writes_per_minute=UNREACHABLE_LIMIT,
+        max_uploads_per_user=UNREACHABLE_LIMIT,
     )
 
 

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from chamak.accounts.admins import grant_admin_role
 from chamak.core.database import Base, build_driver_url
+from chamak.core.rate_limits import RateLimiter
 from chamak.core.storage import Storage
 from dev import scenarios
 from dev.app import create_dev_app, create_dev_settings
@@ -77,6 +78,7 @@ def client(shared_client, settings, adapters, set_clock):
     runtime = shared_client.app.state.runtime
     runtime.settings = settings
     runtime.adapters = adapters
+    runtime.rate_limiter = RateLimiter()
     runtime.storage = Storage(settings.storage_url)
     shared_client.portal.call(runtime.storage.create_root)
     return shared_client

@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 
 from chamak.accounts import service
 from chamak.accounts.schemas import SessionResponse, SignInRequest, UserResponse, UserUpdate
@@ -8,7 +8,12 @@ router = APIRouter(tags=["accounts"])
 
 
 @router.post("/auth/google")
-async def create_session(context: AsAnyone, body: SignInRequest) -> SessionResponse:
+async def create_session(
+    context: AsAnyone, request: Request, body: SignInRequest
+) -> SessionResponse:
+    ip_address = request.client.host if request.client else "unknown"
+    max_per_minute = context.runtime.settings.max_sign_ins_per_minute
+    context.runtime.rate_limiter.count_request(f"sign-in:{ip_address}", max_per_minute)
     return await service.sign_in_user(context, body.id_token)
 
 

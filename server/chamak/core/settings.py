@@ -24,6 +24,11 @@ class Settings(DatabaseSettings):
     google_client_ids: Annotated[list[str], NoDecode]
     storage_url: str
     run_jobs: bool = True
+    # Per client IP address. A mobile network puts many phones behind one address.
+    max_sign_ins_per_minute: int = Field(default=120, ge=1)
+    # Per user, for every method except GET.
+    max_writes_per_minute: int = Field(default=600, ge=1)
+    max_uploads_per_user: int = Field(default=2000, ge=1)
     # The base URL of an OpenAI-compatible API, such as http://models.internal:8080/v1.
     assistant_url: HttpUrl | None = None
     assistant_model: str = "default"

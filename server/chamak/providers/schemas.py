@@ -71,9 +71,9 @@ class ReviewedProfile(ApiModel):
     """The part of a profile that a decision is about."""
 
     status: ProviderStatus
-    business_name: str
+    business_name: ShortText
     id_document_id: UUID
-    pending_business_name: str | None
+    pending_business_name: ShortText | None
     pending_id_document_id: UUID | None
 
 

@@ -8,6 +8,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from chamak.core.database import Base, PrimaryKey
 
 VIDEO_CONTENT_TYPE = "video/mp4"
+# Leaves out what reports, provider profiles and content reference, which an admin controls.
+COUNTS_TOWARD_QUOTA = text("(unattached_since IS NOT NULL OR purpose = 'ticket_photo')")
 
 
 class UploadPurpose(StrEnum):
@@ -27,6 +29,7 @@ class Upload(Base):
             "unattached_since",
             postgresql_where=text("unattached_since IS NOT NULL"),
         ),
+        Index("ix_uploads_quota", "owner_id", postgresql_where=COUNTS_TOWARD_QUOTA),
     )
 
     id: Mapped[PrimaryKey]

@@ -2,7 +2,7 @@ from collections.abc import Collection
 from uuid import UUID, uuid4
 
 from fastapi import UploadFile
-from sqlalchemy import select, update
+from sqlalchemy import func, select, update
 from starlette.concurrency import run_in_threadpool
 
 from chamak.accounts.models import Role
@@ -14,7 +14,7 @@ from chamak.core.errors import (
     PayloadTooLargeError,
 )
 from chamak.uploads.images import normalize_image
-from chamak.uploads.models import VIDEO_CONTENT_TYPE, Upload, UploadPurpose
+from chamak.uploads.models import COUNTS_TOWARD_QUOTA, VIDEO_CONTENT_TYPE, Upload, UploadPurpose
 from chamak.uploads.videos import is_mp4_video
 
 MAX_IMAGE_MEGABYTES = 15
@@ -32,6 +32,13 @@ UPLOADER_ROLES = {
 def check_file_size(byte_count: int, max_megabytes: int) -> None:
     if byte_count > max_megabytes * BYTES_PER_MEGABYTE:
         raise PayloadTooLargeError("file_too_large", field="file", limit=max_megabytes)
+
+
+async def check_upload_quota(context: UserContext) -> None:
+    max_count = context.runtime.settings.max_uploads_per_user
+    statement = select(func.count()).where(Upload.owner_id == context.user_id, COUNTS_TOWARD_QUOTA)
+    if (await context.db.execute(statement)).scalar_one() >= max_count:
+        raise PayloadTooLargeError("upload_quota_reached", field="file", limit=max_count)
 
 
 async def store_image(context: Context, upload: Upload, file: UploadFile) -> None:
@@ -56,6 +63,7 @@ async def create_upload(context: UserContext, purpose: UploadPurpose, file: Uplo
         raise ForbiddenError("role_forbidden")
     if not file.size:
         raise InvalidInputError("file_empty", field="file")
+    await check_upload_quota(context)
     upload = Upload(
         id=uuid4(),
         owner_id=context.user_id,

@@ -448,6 +448,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_uploads")),
     )
     op.create_index(op.f("ix_uploads_owner_id"), "uploads", ["owner_id"], unique=False)
+    op.create_index(
+        "ix_uploads_quota",
+        "uploads",
+        ["owner_id"],
+        unique=False,
+        postgresql_where=sa.text("(unattached_since IS NOT NULL OR purpose = 'ticket_photo')"),
+    )
     op.create_index(op.f("ix_uploads_reader_id"), "uploads", ["reader_id"], unique=False)
     op.create_index(
         "ix_uploads_unattached",
