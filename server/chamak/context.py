@@ -41,6 +41,10 @@ class Context:
     def today(self) -> date:
         return to_business_date(self.now)
 
+    async def release_connection(self) -> None:
+        """Return the connection to the pool before slow work. Call it before any write or lock."""
+        await self.db.commit()
+
 
 @dataclass(frozen=True)
 class UserContext(Context):

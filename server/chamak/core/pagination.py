@@ -62,7 +62,9 @@ class Paginator:
     ) -> None:
         self.sort_key = sort_key
         self.descending = descending
-        self.labels: list[Label[Any]] = [column.label(f"sort_key_{index}") for index, column in enumerate(sort_key)]
+        self.labels: list[Label[Any]] = [
+            column.label(f"sort_key_{index}") for index, column in enumerate(sort_key)
+        ]
         self.select_first_page = (
             statement.add_columns(*self.labels)
             .order_by(*(label.desc() if descending else label for label in self.labels))

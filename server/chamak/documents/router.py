@@ -13,9 +13,12 @@ router = APIRouter(tags=["documents"], responses=PDF_RESPONSES, default_response
 @router.get("/bookings/{booking_id}/invoice.pdf")
 async def download_invoice(context: AsCustomerOrAdmin, booking_id: UUID) -> Response:
     invoice = await get_invoice(context, booking_id)
+    await context.release_connection()
     return build_pdf_response(await service.create_invoice_pdf(invoice))
 
 
 @router.get("/bookings/{booking_id}/report.pdf")
 async def download_report(context: AsCustomerOrAdmin, booking_id: UUID) -> Response:
-    return build_pdf_response(await service.create_report_pdf(context, booking_id))
+    content = await service.load_report_content(context, booking_id)
+    await context.release_connection()
+    return build_pdf_response(await service.create_report_pdf(content))

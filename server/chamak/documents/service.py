@@ -3,11 +3,11 @@
 from uuid import UUID
 
 from sqlalchemy import select
-from starlette.concurrency import run_in_threadpool
 
 from chamak.bookings.detail import get_booking_detail
 from chamak.context import Context, UserContext
 from chamak.core.errors import ConflictError, NotFoundError
+from chamak.core.processes import run_in_process
 from chamak.documents.invoice_pdf import render_invoice
 from chamak.documents.report_pdf import ReportContent, render_report
 from chamak.documents.responses import PdfFile
@@ -19,7 +19,7 @@ async def create_invoice_pdf(invoice: InvoiceResponse) -> PdfFile:
     if invoice.number is None:
         raise ConflictError("invoice_pending")
     name = f"invoice-{invoice.number.replace('/', '-')}.pdf"
-    return PdfFile(name, await run_in_threadpool(render_invoice, invoice))
+    return PdfFile(name, await run_in_process(render_invoice, invoice))
 
 
 async def read_photos(context: Context, upload_ids: list[UUID]) -> list[bytes]:
@@ -30,16 +30,19 @@ async def read_photos(context: Context, upload_ids: list[UUID]) -> list[bytes]:
     ]
 
 
-async def create_report_pdf(context: UserContext, booking_id: UUID) -> PdfFile:
+async def load_report_content(context: UserContext, booking_id: UUID) -> ReportContent:
     booking = await get_booking_detail(context, booking_id)
     if booking.report is None:
         raise NotFoundError("report_not_found")
-    content = ReportContent(
+    return ReportContent(
         booking=booking,
         report=booking.report,
         before_photos=await read_photos(context, booking.report.before_photos),
         after_photos=await read_photos(context, booking.report.after_photos),
         language=context.language,
     )
-    name = f"service-report-{booking.reference}.pdf"
-    return PdfFile(name, await run_in_threadpool(render_report, content))
+
+
+async def create_report_pdf(content: ReportContent) -> PdfFile:
+    name = f"service-report-{content.booking.reference}.pdf"
+    return PdfFile(name, await run_in_process(render_report, content))

@@ -64,6 +64,7 @@ async def create_upload(context: UserContext, purpose: UploadPurpose, file: Uplo
     if not file.size:
         raise InvalidInputError("file_empty", field="file")
     await check_upload_quota(context)
+    await context.release_connection()
     upload = Upload(
         id=uuid4(),
         owner_id=context.user_id,
