@@ -1,5 +1,5 @@
 /** Steps that the tests of the report form and the photo queue share. */
-import { act, cleanup, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { markServerReachable } from '@/lib/connectivity';
 import { queryClient } from '@/lib/queryCache';
@@ -17,7 +17,7 @@ export async function openReport(options = {}) {
 
 /** Leaves only what is in storage and in `adapters`. */
 export function killApp() {
-  cleanup();
+  screen.unmount();
   queryClient.clear();
 }
 

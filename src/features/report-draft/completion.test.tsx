@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { mockRefusal, mockRoute, setServerReachable } from '@test/api';
 import { buildJob, mockProviderReads } from '@test/factories/jobs';
+import { FakeWebSocket } from '@test/FakeWebSocket';
 import { fillField, goOffline, pressControl, renderApp } from '@test/renderApp';
 import { fillReport, goOnline, killApp, mockUploads, openReport } from '@test/reportDrafts';
 
@@ -16,6 +17,12 @@ function acceptReport() {
 function dropResponse() {
   setServerReachable(false);
   throw Object.assign(new Error('Network Error'), { isAxiosError: true });
+}
+
+/** The socket's connection makes the app refetch what it restored from the cache. */
+async function launchOnline(adapters) {
+  await renderApp({ path: 'jobs', user: { role: 'provider' }, adapters });
+  await act(async () => FakeWebSocket.getLatest().acceptConnection());
 }
 
 beforeEach(() => {
@@ -93,7 +100,7 @@ it('deletes the draft of a job that the server shows as completed', async () => 
   killApp();
   acceptReport();
 
-  await renderApp({ path: 'jobs', user: { role: 'provider' }, adapters });
+  await launchOnline(adapters);
 
   await waitFor(() => expect(adapters.photoStore.files.size).toBe(0));
 });
@@ -132,7 +139,7 @@ it('lets the provider discard the draft of a job that has left the list', async 
   killApp();
   mockProviderReads({ jobs: [] });
   mockRefusal('GET /bookings/booking-1', 404, { code: 'booking_not_found', message: 'Gone.' });
-  await renderApp({ path: 'jobs', user: { role: 'provider' }, adapters });
+  await launchOnline(adapters);
   await pressControl(/Home rooftop/);
   await pressControl('Discard draft');
 
