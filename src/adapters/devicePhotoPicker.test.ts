@@ -21,12 +21,14 @@ const RESIZED_FILE = {
   mimeType: 'image/jpeg',
 };
 
-/** Returns the mock of the manipulator context's `resize`. */
+/** Returns the mock of the manipulator's context. */
 function mockDecodedSize(width, height) {
-  const image = { width, height, saveAsync: async () => ({ uri: RESIZED_FILE.uri }) };
-  const context = { resize: jest.fn(), renderAsync: async () => image };
+  const saveAsync = async () => ({ uri: RESIZED_FILE.uri });
+  const release = jest.fn();
+  const renderAsync = async () => ({ width, height, saveAsync, release });
+  const context = { resize: jest.fn(), renderAsync, release };
   ImageManipulator.manipulate.mockReturnValue(context);
-  return context.resize;
+  return context;
 }
 
 beforeEach(() => {
@@ -48,11 +50,19 @@ it.each([
   [3000, 4000, [[{ height: 1600 }]]],
   [800, 600, []],
 ])('limits a %i×%i photo to 1600 pixels on its long edge', async (width, height, expectedCalls) => {
-  const resize = mockDecodedSize(width, height);
+  const { resize } = mockDecodedSize(width, height);
 
   await devicePhotoPicker.pickPhoto('gallery');
 
   expect(resize.mock.calls).toEqual(expectedCalls);
+});
+
+it('releases the context and both decoded images', async () => {
+  const { release } = mockDecodedSize(4000, 3000);
+
+  await devicePhotoPicker.pickPhoto('camera');
+
+  expect(release).toHaveBeenCalledTimes(3);
 });
 
 it('does not open the camera without permission', async () => {

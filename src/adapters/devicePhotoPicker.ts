@@ -10,12 +10,15 @@ const JPEG_QUALITY = 0.65;
 async function resizePhoto(uri: string): Promise<LocalFile> {
   // The picker's own width and height can ignore the EXIF orientation; the decoded image's do not.
   const context = ImageManipulator.manipulate(uri);
-  const { width, height } = await context.renderAsync();
+  const original = await context.renderAsync();
+  const { width, height } = original;
   if (Math.max(width, height) > MAX_EDGE_PIXELS) {
     context.resize(width > height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
   }
   const image = await context.renderAsync();
   const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // A decoded 12-megapixel photo holds 48 MB of native memory until it is released.
+  for (const sharedObject of [context, original, image]) sharedObject.release();
   return { uri: saved.uri, name: 'photo.jpg', mimeType: 'image/jpeg' };
 }
 

@@ -87,6 +87,20 @@ it('reports the tap that launched the app once', async () => {
   expect(handler.mock.calls).toEqual([[SUBJECT]]);
 });
 
+it('does not report the tap that launched the app to the next account', async () => {
+  const { push, notifications } = createNotifeeAdapters();
+  notifee.getInitialNotification.mockResolvedValue({ notification: PRESSED });
+  push.onReceive(jest.fn());
+  await jest.advanceTimersByTimeAsync(0);
+  await notifications.cancelAll();
+  const handler = jest.fn();
+
+  push.onReceive(handler);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(handler).not.toHaveBeenCalled();
+});
+
 it('treats a denial before the first request as undetermined only on Android', async () => {
   notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus: 0 });
 

@@ -15,6 +15,7 @@ import { Platform } from 'react-native';
 
 import { savePushToken } from '@/api/generated';
 import { i18n } from '@/lib/i18n';
+import { colors } from '@/lib/theme';
 
 import type { Adapters, NotificationPermission, PushMessage, PushSubject } from './types';
 
@@ -43,6 +44,9 @@ async function buildNotification({ id, subject, ...text }: PushMessage): Promise
     data: { subject: JSON.stringify(subject) },
     android: {
       channelId,
+      // plugins/withNotificationIcon.js adds this drawable.
+      smallIcon: 'ic_notification',
+      color: colors.accentText,
       // Without a press action, a tap does not open the app.
       pressAction: { id: 'default' },
       style: { type: AndroidStyle.BIGTEXT, text: body },
@@ -72,6 +76,7 @@ export function createNotifeeAdapters(): Pick<Adapters, 'push' | 'notifications'
   let pressHandler: ((subject: PushSubject) => void) | undefined;
   let pendingSubject: PushSubject | undefined;
   let lastPressedId: string | undefined;
+  let hasReadLaunchTap = false;
 
   function reportPress(notification: Notification | undefined): void {
     // At a cold start, Android reports one tap as an event and as the initial notification.
@@ -109,8 +114,10 @@ export function createNotifeeAdapters(): Pick<Adapters, 'push' | 'notifications'
         pressHandler = handler;
         if (pendingSubject) handler(pendingSubject);
         pendingSubject = undefined;
-        // iOS reports the tap that launched the app as a foreground event.
-        if (Platform.OS === 'android') {
+        // iOS reports the tap that launched the app as a foreground event. On Android it is read
+        // once, so that the next account to sign in does not open its subject.
+        if (Platform.OS === 'android' && !hasReadLaunchTap) {
+          hasReadLaunchTap = true;
           void notifee.getInitialNotification().then((tap) => reportPress(tap?.notification));
         }
         return () => {
