@@ -8,6 +8,7 @@ const iosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
 const mapsApiKey = process.env.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY;
 
 const plugins: ExpoConfig['plugins'] = [
+  './plugins/withNotificationIcon',
   'expo-background-task',
   'expo-font',
   '@react-native-community/datetimepicker',
