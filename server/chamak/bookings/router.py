@@ -2,7 +2,7 @@ import datetime as dt
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from chamak.bookings import actions, batch, creation, listing
 from chamak.bookings.batch_schemas import BatchCreate, BatchQuote, BatchQuoteRequest, BatchResult
@@ -21,7 +21,7 @@ from chamak.bookings.schemas import (
 from chamak.bookings.transitions import lock_booking
 from chamak.context import AsCustomer, AsCustomerOrAdmin, AsProvider, AsUser
 from chamak.core.pagination import Page
-from chamak.core.spreadsheets import CsvResponse
+from chamak.core.spreadsheets import CSV_RESPONSES, CsvResponse
 
 router = APIRouter(tags=["bookings"])
 
@@ -49,7 +49,7 @@ async def create_booking_batch(context: AsCustomer, body: BatchCreate) -> BatchR
     return await batch.create_batch(context, body)
 
 
-@router.get("/bookings.csv", response_class=CsvResponse)
+@router.get("/bookings.csv", response_class=Response, responses=CSV_RESPONSES)
 async def export_booking_history(
     context: AsCustomer,
     first_date: Annotated[dt.date, Query(alias="from")],

@@ -3,7 +3,7 @@ from datetime import time
 from typing import Annotated, Self
 
 import phonenumbers
-from pydantic import AfterValidator, EmailStr, StringConstraints, model_validator
+from pydantic import AfterValidator, EmailStr, StringConstraints, WithJsonSchema, model_validator
 from pydantic_core import PydanticCustomError
 
 from chamak.core.fields import (
@@ -34,6 +34,10 @@ BusinessPhone = Annotated[str, limit_text(40), AfterValidator(parse_business_pho
 UpiId = Annotated[
     str, StringConstraints(strip_whitespace=True, pattern=r"^[A-Za-z0-9._-]{2,100}@[A-Za-z]{2,64}$")
 ]
+# JSON Schema's `time` format requires a UTC offset, which a slot hour does not have.
+LocalTime = Annotated[
+    time, WithJsonSchema({"type": "string", "pattern": "^([01][0-9]|2[0-3]):[0-5][0-9]"})
+]
 
 
 class BusinessDetails(ApiModel):
@@ -55,10 +59,10 @@ class BusinessLookup(ApiModel):
 
 
 class SlotHoursSettings(ApiModel):
-    morning_start: time
-    morning_end: time
-    afternoon_start: time
-    afternoon_end: time
+    morning_start: LocalTime
+    morning_end: LocalTime
+    afternoon_start: LocalTime
+    afternoon_end: LocalTime
 
     @model_validator(mode="after")
     def check_order(self) -> Self:

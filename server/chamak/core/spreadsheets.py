@@ -3,16 +3,20 @@
 import csv
 from collections.abc import Iterable, Sequence
 from io import StringIO
+from typing import Any
 
 from fastapi import Response
 
 # A spreadsheet evaluates a cell that starts with one of these as a formula.
 FORMULA_PREFIXES = ("=", "+", "-", "@")
 
+# With CsvResponse as a route's `response_class`, OpenAPI would declare its errors as CSV too.
+CSV_RESPONSES: dict[int | str, dict[str, Any]] = {
+    200: {"content": {"text/csv": {"schema": {"type": "string"}}}}
+}
+
 
 class CsvResponse(Response):
-    """Pass as a route's `response_class`, so that OpenAPI declares the media type."""
-
     media_type = "text/csv"
 
 

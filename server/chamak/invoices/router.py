@@ -2,10 +2,10 @@ from datetime import date
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from chamak.context import AsAdmin, AsCustomerOrAdmin
-from chamak.core.spreadsheets import CsvResponse
+from chamak.core.spreadsheets import CSV_RESPONSES, CsvResponse
 from chamak.invoices import reading
 from chamak.invoices.register import export_register
 from chamak.invoices.schemas import InvoiceResponse
@@ -18,7 +18,7 @@ async def get_invoice(context: AsCustomerOrAdmin, booking_id: UUID) -> InvoiceRe
     return await reading.get_invoice(context, booking_id)
 
 
-@router.get("/admin/invoices.csv", response_class=CsvResponse)
+@router.get("/admin/invoices.csv", response_class=Response, responses=CSV_RESPONSES)
 async def export_invoice_register(
     context: AsAdmin,
     first_date: Annotated[date, Query(alias="from")],
