@@ -1,16 +1,16 @@
-"""The transition table. Every change of a booking's status goes through `apply_transition`."""
+"""The transition table. Every change of a booking's status goes through this module."""
 
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import insert, literal, select, update
 
-from chamak.bookings.models import Booking, BookingEvent, BookingEventType, BookingStatus
+from chamak.bookings.models import IS_ACTIVE, Booking, BookingEvent, BookingEventType, BookingStatus
 from chamak.bookings.queries import build_visibility_condition, raise_booking_not_found
 from chamak.context import UserContext
 from chamak.core.errors import ConflictError
-from chamak.notifications.booking_events import announce_booking_event
+from chamak.notifications.booking_events import announce_booking_event, announce_cancelled_jobs
 
 REQUESTED = BookingStatus.REQUESTED
 ASSIGNED = BookingStatus.ASSIGNED
@@ -105,3 +105,31 @@ async def apply_transition(
     await record_event(context, booking, event_type, reason)
     if booking.status is REQUESTED:
         booking.provider_id = None
+
+
+async def cancel_own_bookings(context: UserContext) -> None:
+    """Cancel every cancellable booking that the caller made, in a constant number of queries."""
+    event_type = BookingEventType.CANCELLED
+    is_cancellable = IS_ACTIVE & Booking.status.in_(TRANSITIONS[event_type].sources)
+    cancelled = (
+        update(Booking)
+        .where(Booking.customer_id == context.user_id, is_cancellable)
+        .values(status=CANCELLED, has_open_incident=False, resolved_escalations=[])
+        .returning(Booking.id, Booking.provider_id)
+        .cte()
+    )
+    event_values = {
+        "booking_id": cancelled.c.id,
+        "provider_id": cancelled.c.provider_id,
+        "type": literal(event_type, BookingEvent.type.type),
+        "actor_id": literal(context.user_id, BookingEvent.actor_id.type),
+        "actor_role": literal(context.role, BookingEvent.actor_role.type),
+        "created_at": literal(context.now, BookingEvent.created_at.type),
+    }
+    events = await context.db.execute(
+        insert(BookingEvent)
+        .from_select([*event_values], select(*event_values.values()))
+        .returning(BookingEvent.booking_id, BookingEvent.provider_id)
+    )
+    job_ids = [event.booking_id for event in events if event.provider_id]
+    await announce_cancelled_jobs(context, job_ids)

@@ -30,6 +30,8 @@ from chamak.uploads.service import delete_uploads
 REDACTED_TEXT = "—"
 # A shorter part of a name is an initial, which also matches ordinary words.
 MIN_NAME_PART_LENGTH = 3
+# Keeps each query under PostgreSQL's limit of 65,535 parameters.
+UPLOAD_BATCH_SIZE = 1000
 
 DELETION_TOPICS: tuple[Topic, ...] = (*BOOKING_TOPICS, "deletions", "notifications", "tickets")
 
@@ -134,13 +136,10 @@ async def purge_messages(context: Context, user_id: UUID) -> None:
 async def purge_uploads(context: Context, user_id: UUID) -> None:
     """Keep the photos in other users' reports and tickets, and the operator's Learn media."""
     is_private = Upload.reader_id.is_(None) & (Upload.purpose != UploadPurpose.CONTENT_MEDIA)
-    upload_ids = await context.db.scalars(
-        select(Upload.id).where(
-            or_(Upload.reader_id == user_id, (Upload.owner_id == user_id) & is_private)
-        )
-    )
-    for upload_id in upload_ids.all():
-        await delete_uploads(context, [upload_id])
+    is_purged = or_(Upload.reader_id == user_id, (Upload.owner_id == user_id) & is_private)
+    upload_ids = (await context.db.scalars(select(Upload.id).where(is_purged))).all()
+    for start in range(0, len(upload_ids), UPLOAD_BATCH_SIZE):
+        await delete_uploads(context, upload_ids[start : start + UPLOAD_BATCH_SIZE])
 
 
 def purge_identity(user: User) -> None:

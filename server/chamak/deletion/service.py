@@ -6,9 +6,9 @@ from sqlalchemy import ColumnElement, delete, func, select, update
 
 from chamak.accounts.admins import SELECT_ACTIVE_ADMINS
 from chamak.accounts.models import IS_AWAITING_PURGE, Role, User
-from chamak.bookings.models import IS_ACTIVE, Booking, BookingEventType, BookingStatus
+from chamak.bookings.models import IS_ACTIVE, Booking, BookingStatus
 from chamak.bookings.queries import select_has_active_booking
-from chamak.bookings.transitions import apply_transition
+from chamak.bookings.transitions import cancel_own_bookings
 from chamak.context import UserContext
 from chamak.core.errors import ConflictError, NotFoundError, UnauthorizedError
 from chamak.core.pagination import Page, PageQuery, fetch_page
@@ -53,20 +53,14 @@ async def get_deletion_effects(context: UserContext) -> DeletionEffects:
 
 
 async def close_customer_activity(context: UserContext) -> None:
-    # Hiding the sites first makes a concurrent booking either fail or commit before the loop.
+    # Hiding the sites first makes a concurrent booking either fail or be cancelled below.
     await context.db.execute(
         update(Site)
         .where(Site.owner_id == context.user_id, Site.deleted_at.is_(None))
         .values(deleted_at=context.now)
     )
     await context.db.execute(delete(Reminder).where(Reminder.owner_id == context.user_id))
-    bookings = await context.db.scalars(
-        select(Booking)
-        .where(Booking.customer_id == context.user_id, IS_NOT_STARTED)
-        .with_for_update(key_share=True)
-    )
-    for booking in bookings.all():
-        await apply_transition(context, booking, BookingEventType.CANCELLED)
+    await cancel_own_bookings(context)
 
 
 async def close_provider_activity(context: UserContext) -> None:

@@ -24,7 +24,7 @@ from sqlalchemy import (
     update,
 )
 
-from chamak.accounts.models import User
+from chamak.accounts.models import IS_AWAITING_PURGE, User
 from chamak.bookings.models import (
     IS_ACTIVE,
     Booking,
@@ -48,9 +48,8 @@ START_DATE = cast(func.timezone(INDIA_TIMEZONE.utcoffset(None), Booking.started_
 HAS_ASSIGNABLE_PROVIDER = exists().where(
     ProviderProfile.user_id == Booking.provider_id, IS_ASSIGNABLE
 )
-CUSTOMER_DELETION_TIME = (
-    select(User.deletion_requested_at).where(User.id == Booking.customer_id).scalar_subquery()
-)
+# An account awaits its purge for as long as it has an active booking.
+DELETED_USER_IDS = func.array(select(User.id).where(IS_AWAITING_PURGE).scalar_subquery())
 # An array, because the planner overestimates this set and would join it to a scan of all bookings.
 LOW_RATED_BOOKING_IDS = func.array(
     select(Rating.booking_id).where(UNRESOLVED_LOW_RATING_CONDITION).scalar_subquery()
@@ -91,7 +90,7 @@ async def build_conditions(context: Context) -> dict[Escalation, ColumnElement[b
     return {
         Escalation.INCIDENT: Booking.has_open_incident.expression,
         Escalation.PROVIDER_UNAVAILABLE: and_(is_in_progress, ~HAS_ASSIGNABLE_PROVIDER),
-        Escalation.CUSTOMER_DELETED: and_(is_in_progress, CUSTOMER_DELETION_TIME.is_not(None)),
+        Escalation.CUSTOMER_DELETED: and_(IS_ACTIVE, Booking.customer_id == any_(DELETED_USER_IDS)),
         Escalation.NOT_STARTED: and_(
             build_status_condition(BookingStatus.ASSIGNED),
             Booking.date <= today,

@@ -2,6 +2,10 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import Uuid, any_, insert, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from chamak.accounts.models import Role
 from chamak.bookings.models import Booking, BookingEventType
@@ -12,7 +16,7 @@ from chamak.core.templates import Params
 from chamak.emails.models import EmailType
 from chamak.emails.queue import INSERT_USER_EMAIL, bind_email, queue_email
 from chamak.live.events import BOOKING_TOPICS, Change, publish_change
-from chamak.notifications.models import NotificationType
+from chamak.notifications.models import Notification, NotificationType
 from chamak.notifications.service import INSERT_AND_NOTIFY, bind_notification, notify_admins
 
 CUSTOMER, PROVIDER, ADMIN = Role.CUSTOMER, Role.PROVIDER, Role.ADMIN
@@ -107,3 +111,26 @@ async def announce_booking_batch(context: UserContext, bookings: Sequence[Bookin
     await notify_admins(context, NotificationType.BATCH_REQUESTED, None, **params)
     await queue_email(context, context.user_id, EmailType.BATCH_CONFIRMED, None, **params)
     await publish_change(context, BOOKING_TOPICS, user_ids=[context.user_id], to_admins=True)
+
+
+async def announce_cancelled_jobs(context: UserContext, booking_ids: list[UUID]) -> None:
+    """Notify only the providers of `booking_ids`, whose customer has deleted their account."""
+    if not booking_ids:
+        return
+    is_listed = Booking.id == any_(literal(booking_ids, ARRAY(Uuid())))
+    jobs = (await context.db.scalars(select(Booking).where(is_listed))).all()
+    rows = [
+        {
+            "user_id": job.provider_id,
+            "role": PROVIDER,
+            "type": NotificationType.BOOKING_CANCELLED,
+            "subject_id": job.id,
+            "subject_owner_id": job.customer_id,
+            "params": build_booking_params(job),
+            "created_at": context.now,
+        }
+        for job in jobs
+    ]
+    await context.db.execute(insert(Notification), rows)
+    provider_ids = list({job.provider_id for job in jobs if job.provider_id})
+    await publish_change(context, [*BOOKING_TOPICS, "notifications"], user_ids=provider_ids)

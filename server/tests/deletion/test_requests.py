@@ -35,6 +35,14 @@ def test_deletion_cancels_booking_despite_change_deadline(admin, customer, booki
     assert admin.fetch_json("GET", f"/bookings/{booking['id']}")["status"] == "cancelled"
 
 
+def test_deletion_records_cancellation_in_history(admin, customer, booking):
+    customer.fetch_json("POST", "/me/deletion")
+
+    event = admin.fetch_json("GET", f"/admin/bookings/{booking['id']}")["history"][-1]
+
+    assert (event["type"], event["actorRole"]) == ("cancelled", "customer")
+
+
 def test_started_job_continues_without_customer_contact(customer, provider, started_booking):
     customer.fetch_json("POST", "/me/deletion")
 
@@ -62,6 +70,23 @@ def test_deletion_notifies_admin(admin, customer):
     [notification] = admin.fetch_json("GET", "/notifications")["items"]
 
     assert notification["type"] == "deletion_requested"
+
+
+def test_deletion_sends_admin_no_notification_per_booking(admin, customer, booking):
+    customer.fetch_json("POST", "/me/deletion")
+
+    items = admin.fetch_json("GET", "/notifications")["items"]
+
+    assert [item["type"] for item in items] == ["deletion_requested", "booking_requested"]
+
+
+def test_deletion_notifies_provider_of_cancelled_job(customer, provider, assigned_booking):
+    customer.fetch_json("POST", "/me/deletion")
+
+    notification = provider.fetch_json("GET", "/notifications")["items"][0]
+
+    assert notification["type"] == "booking_cancelled"
+    assert notification["subjectId"] == assigned_booking["id"]
 
 
 def test_deletion_is_acknowledged_by_email(client, customer, adapters):

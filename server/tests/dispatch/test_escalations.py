@@ -92,6 +92,14 @@ def test_started_job_escalates_when_either_account_is_deleted(
     assert list_escalations(admin) == ["provider_unavailable", "customer_deleted"]
 
 
+def test_deleted_customer_stays_escalated_after_reverted_start(admin, customer, started_booking):
+    delete_account(customer)
+
+    send_admin_action(admin, started_booking, "revert-start", reason="Customer left")
+
+    assert list_escalations(admin) == ["customer_deleted"]
+
+
 def test_reschedule_clears_incident(admin, provider, assigned_booking):
     report_rain(provider, assigned_booking)
 
