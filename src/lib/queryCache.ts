@@ -107,5 +107,10 @@ export function invalidateTopics(topics: readonly Topic[]): void {
   for (const topic of topics) void queryClient.invalidateQueries({ queryKey: [topic] });
 }
 
+/** Pull to refresh for a screen that shows several queries. */
+export function refetchActiveQueries(): Promise<void> {
+  return queryClient.refetchQueries({ type: 'active' });
+}
+
 /** Everything that a change of a booking can affect. */
 export const BOOKING_TOPICS = ['bookings', 'home', 'providers', 'reminders', 'sites'] as const;

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { invalidateTopics } from '@/lib/queryCache';
 import { buildPage, mockRefusal, mockRoute } from '@test/api';
 import { fillField, pressControl, renderApp } from '@test/renderApp';
 
@@ -98,6 +99,17 @@ describe('service editor', () => {
     await pressControl('Save');
 
     expect(update.mock.calls[0][0].body.inclusions).toEqual(['Wash', 'Photos']);
+  });
+
+  it('applies a refetched price without losing a typed one', async () => {
+    await renderAsAdmin('manage/services/edit?serviceId=service-1');
+    await fillField('Base price', '700');
+    mockRoute('GET /admin/services', buildPage([{ ...SERVICE, basePrice: 600, perKwPrice: 120 }]));
+
+    await act(async () => invalidateTopics(['services']));
+
+    expect(await screen.findByDisplayValue('120')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Base price')).toHaveDisplayValue('700');
   });
 
   it('requires the prices of a template', async () => {

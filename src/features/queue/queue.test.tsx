@@ -162,6 +162,14 @@ describe('admin booking', () => {
     });
   });
 
+  it('shows the payment of a completed booking whose report was purged', async () => {
+    mockRoute('GET /bookings/booking-1/payment', { total: 1298, amountDue: 1298, method: null });
+
+    await renderBooking({ status: 'completed', report: null });
+
+    expect(await screen.findByText('Invoice')).toBeOnTheScreen();
+  });
+
   it('warns that reverting the start of a revoked provider requeues the booking', async () => {
     await renderBooking({ status: 'in_progress', providerVerified: false });
 

@@ -8,8 +8,6 @@ import { PICKED_PHOTO } from '@test/fakeAdapters';
 import { fillField, goOffline, pressControl, renderApp } from '@test/renderApp';
 import { goOnline, killApp, mockUploads, openReport, takePhoto } from '@test/reportDrafts';
 
-import { deleteUserDrafts } from './draftStore';
-
 function pickNext(adapters, uri) {
   const file = { uri, name: 'image.jpg', mimeType: 'image/jpeg' };
   adapters.photoPicker.pickPhoto.mockResolvedValueOnce({ status: 'picked', file });
@@ -130,8 +128,15 @@ it('deletes the drafts and photos of a deleted account', async () => {
   const { adapters } = await openReport();
   await takePhoto('before');
   await waitFor(() => expect(adapters.photoStore.files.size).toBe(1));
+  killApp();
+  const purgeDate = '2027-02-04';
+  mockRoute('GET /me/deletion', { returnedJobCount: 1, purgeDate });
+  mockRoute('POST /me/deletion', { purgeDate });
+  await renderApp({ path: 'profile/delete', user: { role: 'provider' }, adapters });
 
-  await act(() => deleteUserDrafts('user-1'));
+  await pressControl('Delete my account');
+  await pressControl('Delete for good');
+  await findButton('Continue with Google');
 
   expect(await AsyncStorage.getItem('report-drafts:user-1')).toBeNull();
   expect(adapters.photoStore.files.size).toBe(0);

@@ -79,7 +79,9 @@ export function ServiceForm({
   const { t } = useTranslation();
   const form = useForm<ServiceInput, unknown, ServiceOutput>({
     resolver: standardSchemaResolver(serviceSchema),
-    defaultValues: toServiceInput(source),
+    // `source` can be a cached copy, so a refetch updates the fields that are not edited.
+    values: toServiceInput(source),
+    resetOptions: { keepDirtyValues: true },
   });
   const { control } = form;
   const { field: activeField } = useController({ control, name: 'active' });

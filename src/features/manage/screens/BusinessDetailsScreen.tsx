@@ -19,6 +19,7 @@ const EMPTY_VALUES = {
   phone: '',
   email: '',
   accountsEmail: '',
+  upiId: '',
 };
 const EMAIL_INPUT_PROPS = {
   inputMode: 'email',
@@ -28,9 +29,13 @@ const EMAIL_INPUT_PROPS = {
 
 function BusinessForm({ business }: { business: BusinessDetails | null }): ReactNode {
   const { t } = useTranslation();
+  const storedValues = business ? { ...business, upiId: business.upiId ?? '' } : undefined;
   const form = useForm<BusinessValues>({
     resolver: standardSchemaResolver(businessSchema),
-    defaultValues: { ...EMPTY_VALUES, ...business, upiId: business?.upiId ?? '' },
+    defaultValues: storedValues ?? EMPTY_VALUES,
+    // `business` can be a cached copy, so a refetch updates the fields that are not edited.
+    values: storedValues,
+    resetOptions: { keepDirtyValues: true },
   });
   const { control } = form;
   const { mutateAsync: saveBusiness } = useSaveBusiness();

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BillingRows } from '@/features/billing/components/BillingRows';
 import { useSlotHours } from '@/features/bookings/hooks/useSlotHours';
 import { joinParts } from '@/lib/format';
-import { queryClient } from '@/lib/queryCache';
+import { refetchActiveQueries } from '@/lib/queryCache';
 import { Card, ListRow, Overline, Screen, TabHeader } from '@/shared/components';
 import { usePublicSettings } from '@/shared/hooks/usePublicSettings';
 
@@ -25,7 +25,7 @@ export function ManageScreen(): ReactNode {
   return (
     <Screen
       header={<TabHeader title={t('common.tabs.Manage')} subtitle={legalName} />}
-      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      onRefresh={refetchActiveQueries}
     >
       {needsSetup && <SetupChecklist status={setupStatus} />}
       {(!needsSetup || hasBookings) && <OverviewSection />}

@@ -34,7 +34,7 @@ function listHalfHourOptions(firstHour: number, lastHour: number): Option<string
 
 function SlotHoursForm({ slotHours }: { slotHours: SlotHoursSettings }): ReactNode {
   const { t } = useTranslation();
-  const form = useForm({ defaultValues: slotHours });
+  const form = useForm({ values: slotHours, resetOptions: { keepDirtyValues: true } });
   const { mutateAsync: saveSlotHours } = useSaveSlotHours();
   return (
     <FormScreen title={t('manage.slotHours.title')} form={form} onSave={saveSlotHours}>

@@ -19,8 +19,7 @@ export function useDeletionEffects(): UseQueryResult<DeletionEffects> {
 async function deleteAccount(userId: string): Promise<void> {
   const { data } = await requestDeletion();
   showToast(i18n.t('privacy.deletion.done', { date: formatDate(data.purgeDate, 'long') }));
-  await signOut();
-  await deleteUserDrafts(userId);
+  await Promise.all([signOut(), deleteUserDrafts(userId)]);
 }
 
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {

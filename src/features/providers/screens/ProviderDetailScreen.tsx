@@ -13,6 +13,7 @@ import {
   Chip,
   Column,
   Divider,
+  isNotFound,
   Notice,
   QueryContent,
   Row,
@@ -131,7 +132,7 @@ export function ProviderDetailScreen({ route }: ScreenProps<'ProviderDetail'>): 
   const { t } = useTranslation();
   const query = useProvider(route.params.userId);
   const [pendingDecision, setPendingDecision] = useState<PendingDecision>();
-  const provider = query.isError ? undefined : query.data;
+  const provider = isNotFound(query.error) ? undefined : query.data;
   const decisions = provider ? FOOTER_DECISIONS[getReviewState(provider)] : [];
 
   const footer = provider && decisions.length > 0 && (

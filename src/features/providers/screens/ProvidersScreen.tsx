@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NotificationBell } from '@/features/notifications/components/NotificationBell';
 import { formatNumber, joinParts } from '@/lib/format';
+import { refetchActiveQueries } from '@/lib/queryCache';
 import {
   Button,
   EmptyState,
@@ -59,6 +60,7 @@ export function ProvidersScreen(): ReactNode {
     >
       <PagedList
         query={query}
+        onRefresh={refetchActiveQueries}
         getKey={({ userId }) => userId}
         renderItem={(provider) => <ProviderCard provider={provider} />}
         header={

@@ -113,9 +113,9 @@ function BookingSections({ booking, onAction }: SectionProps): ReactNode {
           />
         </Card>
       )}
+      {booking.status === 'completed' && <PaymentCard bookingId={booking.id} />}
       {report && (
         <>
-          <PaymentCard bookingId={booking.id} />
           <SectionHeader title={t('queue.booking.report')} />
           <ReportView report={report} />
         </>

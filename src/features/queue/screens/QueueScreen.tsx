@@ -6,6 +6,7 @@ import { SetupNotice } from '@/features/manage/components/SetupNotice';
 import { NotificationBell } from '@/features/notifications/components/NotificationBell';
 import { countDaysUntil, formatDate, formatRelativeDate } from '@/lib/dates';
 import { formatNumber, joinParts } from '@/lib/format';
+import { refetchActiveQueries } from '@/lib/queryCache';
 import {
   Button,
   FilterChips,
@@ -118,6 +119,7 @@ export function QueueScreen(): ReactNode {
       >
         <PagedList
           query={query}
+          onRefresh={refetchActiveQueries}
           getKey={({ id }) => id}
           renderItem={renderBooking}
           header={
