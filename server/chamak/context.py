@@ -1,6 +1,7 @@
 """What a service function needs, and the FastAPI dependencies that supply it.
 
-A context owns one transaction. It commits once, before the response is sent.
+A context owns one transaction. It commits once, before the response is sent. A signed-in GET
+only reads, so it runs in autocommit mode, which saves the BEGIN and COMMIT round trips.
 """
 
 from collections.abc import AsyncIterator, Callable
@@ -44,6 +45,11 @@ class Context:
     async def release_connection(self) -> None:
         """Return the connection to the pool before slow work. Call it before any write or lock."""
         await self.db.commit()
+
+    async def leave_autocommit(self) -> None:
+        """Run the following statements of a GET in a transaction."""
+        # Autocommit is an option of the connection, which the pool resets.
+        await self.release_connection()
 
 
 @dataclass(frozen=True)
@@ -91,6 +97,8 @@ def require_role(*roles: Role) -> Callable[..., AsyncIterator[UserContext]]:
             raise UnauthorizedError("session_invalid")
         language = get_request_language(request)
         async with open_context(request.app.state.runtime, language) as context:
+            if request.method == "GET":
+                await context.db.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
             user_context = await authenticate_user(context, credentials.credentials)
             if request.method != "GET":
                 count_write(user_context)

@@ -34,6 +34,7 @@ async def build_party_condition(
 
 
 async def build_search_condition(context: Context, search: str) -> ColumnElement[bool]:
+    await context.leave_autocommit()
     await context.db.execute(DISABLE_GENERIC_PLANS)
     digits = extract_digits(search)
     if digits and PINCODE_PATTERN.fullmatch(digits):

@@ -67,6 +67,8 @@ async def export_register(context: Context, first_date: date, last_date: date) -
     row_count = await context.db.execute(select(func.count()).where(is_in_period))
     if row_count.scalar_one() > MAX_ROW_COUNT:
         raise InvalidInputError("register_too_large", limit=f"{MAX_ROW_COUNT:,}")
+    # A server-side cursor needs a transaction.
+    await context.leave_autocommit()
     result = await context.db.stream(
         SELECT_INVOICES.add_columns(Payment)
         .join(Payment, Payment.booking_id == Invoice.booking_id)
