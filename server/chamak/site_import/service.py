@@ -4,6 +4,7 @@ from sqlalchemy import insert, select
 from chamak.accounts.models import User
 from chamak.context import UserContext
 from chamak.core.processes import run_in_process
+from chamak.live.events import publish_change
 from chamak.site_import.limits import MAX_FILE_MEGABYTES
 from chamak.site_import.parsing import compute_site_key, parse_file
 from chamak.site_import.schemas import ImportedSite, SiteImportResult
@@ -49,6 +50,7 @@ async def import_sites(
     new_sites = {key: site for key, site in parsed_file.sites.items() if key not in existing_keys}
     if new_sites and not dry_run:
         await insert_sites(context, new_sites)
+        await publish_change(context, ["home", "sites"], user_ids=[context.user_id])
     invalid_count = len({error.row for error in parsed_file.errors})
     return SiteImportResult(
         new_count=len(new_sites),

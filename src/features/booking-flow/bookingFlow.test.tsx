@@ -44,6 +44,14 @@ it('offers to add a site when there is none', async () => {
   expect(await screen.findByText('Add your first solar site')).toBeOnTheScreen();
 });
 
+it('opens the editor for another site from step 1', async () => {
+  await renderApp({ path: 'book' });
+
+  await pressControl('Add a site');
+
+  expect(await screen.findByRole('button', { name: 'Save site' })).toBeOnTheScreen();
+});
+
 it('explains an empty catalogue', async () => {
   mockRoute('GET /sites/site-1/quotes', buildPage([]));
 

@@ -1,6 +1,12 @@
 import { buildSite } from '@test/factories/sites';
 
-import { formatVisitDates, getVisitDate, listVisitDates, mergeSites } from './draft';
+import {
+  findCommonDueKind,
+  formatVisitDates,
+  getVisitDate,
+  listVisitDates,
+  mergeSites,
+} from './draft';
 
 function buildSites(count) {
   return Array.from({ length: count }, (_, index) => buildSite({ id: `site-${index + 1}` }));
@@ -26,4 +32,22 @@ it('selects a site only once', () => {
 
 it('selects at most 500 sites', () => {
   expect(mergeSites([], buildSites(501))).toHaveLength(500);
+});
+
+describe('findCommonDueKind', () => {
+  const overdueInspection = buildSite({ nextDueDate: '2020-01-01', nextDueKind: 'inspection' });
+
+  it('returns the kind that is due at every site', () => {
+    expect(findCommonDueKind([overdueInspection, overdueInspection])).toBe('inspection');
+  });
+
+  it('returns no kind when the sites differ', () => {
+    expect(findCommonDueKind([overdueInspection, buildSite()])).toBeUndefined();
+  });
+
+  it('ignores a distant due date', () => {
+    expect(
+      findCommonDueKind([{ ...overdueInspection, nextDueDate: '2099-01-01' }]),
+    ).toBeUndefined();
+  });
 });

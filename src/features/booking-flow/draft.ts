@@ -1,5 +1,6 @@
-import type { BatchCreate, BatchQuote, SiteOverview } from '@/api/generated';
+import type { BatchCreate, BatchQuote, ServiceKind, SiteOverview } from '@/api/generated';
 import type { ScheduleDraft } from '@/features/bookings/components/SchedulePicker';
+import { isDueSoon } from '@/features/sites/dueDates';
 import { formatDate } from '@/lib/dates';
 
 export const STEPS = { site: 1, service: 2, schedule: 3, review: 4 } as const;
@@ -25,6 +26,14 @@ export interface StepProps {
 
 export function sumCapacities(sites: SiteOverview[]): number {
   return sites.reduce((sum, site) => sum + site.capacityKw, 0);
+}
+
+/** The service kind that is due soon at every one of `sites`, if there is one. */
+export function findCommonDueKind(sites: SiteOverview[]): ServiceKind | undefined {
+  const [firstKind, ...otherKinds] = sites.map(({ nextDueDate, nextDueKind }) =>
+    nextDueDate && nextDueKind && isDueSoon(nextDueDate) ? nextDueKind : undefined,
+  );
+  return otherKinds.every((kind) => kind === firstKind) ? firstKind : undefined;
 }
 
 /** A single site always uses the draft's main date, because step 3 then shows no other. */

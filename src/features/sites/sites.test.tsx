@@ -112,6 +112,21 @@ describe('editor', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('shows a refused state under its field and above the Save button', async () => {
+    const message = 'Choose the state.';
+    mockRefusal('POST /sites', 422, {
+      code: 'state_required',
+      message,
+      fields: { state: message },
+    });
+    await renderApp({ path: 'sites/edit' });
+    await fillRequiredFields();
+
+    await pressControl('Save site');
+
+    expect(await screen.findAllByText(message)).toHaveLength(2);
+  });
+
   it('sends the same id when a save is retried', async () => {
     const createSite = mockRefusal('POST /sites', 500, {
       code: 'internal_error',

@@ -20,6 +20,8 @@ export function SiteList({ sites, header, renderSite }: SiteListProps): ReactNod
       keyExtractor={(site) => site.id}
       renderItem={({ item }) => <View style={styles.row}>{renderSite(item)}</View>}
       ListHeaderComponent={header ? <Column style={styles.row}>{header}</Column> : null}
+      // By default FlashList holds its rows still, so a growing header would scroll out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   );

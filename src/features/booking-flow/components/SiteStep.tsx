@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -26,6 +27,20 @@ import { useMatchingSites } from '../hooks/useSiteSelection';
 const MIN_SITE_COUNT_FOR_SEARCH = 6;
 const FILTERS = [undefined, 'due'] as const;
 
+function AddSiteLink(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      requiresConnection
+      variant="link"
+      icon="add"
+      label={t('sites.add')}
+      onPress={() => navigation.navigate('SiteEditor')}
+    />
+  );
+}
+
 export function SiteStep({ draft, allDue, ...props }: StepProps & { allDue: boolean }): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
@@ -37,6 +52,7 @@ export function SiteStep({ draft, allDue, ...props }: StepProps & { allDue: bool
   const matchingSites = useMatchingSites();
   const selectedIds = new Set(draft.sites.map(({ id }) => id));
   const isAllSelected = listedSites.data?.every(({ id }) => selectedIds.has(id));
+  const lastSite = listedSites.hasNextPage ? undefined : listedSites.data?.at(-1);
 
   const selectSites = (sites: SiteOverview[]): void =>
     props.onChange({ sites: mergeSites(draft.sites, sites) });
@@ -119,11 +135,14 @@ export function SiteStep({ draft, allDue, ...props }: StepProps & { allDue: bool
         getKey={(site) => site.id}
         header={header}
         renderItem={(site) => (
-          <SiteOption
-            site={site}
-            selected={selectedIds.has(site.id)}
-            onPress={() => toggleSite(site)}
-          />
+          <>
+            <SiteOption
+              site={site}
+              selected={selectedIds.has(site.id)}
+              onPress={() => toggleSite(site)}
+            />
+            {site === lastSite && <AddSiteLink />}
+          </>
         )}
         empty={criteria.search || filter ? noMatches : <NoSites />}
       />

@@ -2,7 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { BackHeader, Button, Column, Row, StepHeading, Text } from '@/shared/components';
+import {
+  BackHeader,
+  Button,
+  Column,
+  Row,
+  StepHeading,
+  Text,
+  useAnnouncement,
+} from '@/shared/components';
 
 import { STEPS } from '../draft';
 
@@ -17,14 +25,11 @@ export function useFlowScreenProps(): { header: ReactNode; offlineMessage: strin
 
 export function FlowHeading(props: { step: keyof typeof STEPS; subtitle: string }): ReactNode {
   const { t } = useTranslation();
-  return (
-    <StepHeading
-      step={STEPS[props.step]}
-      stepCount={STEPS.review}
-      title={t(`bookingFlow.${props.step}.title`)}
-      subtitle={props.subtitle}
-    />
-  );
+  const progress = { step: STEPS[props.step], stepCount: STEPS.review };
+  const title = t(`bookingFlow.${props.step}.title`);
+  // The steps share one route, so a screen reader would not notice the change.
+  useAnnouncement(`${t('common.step', progress)}: ${title}`);
+  return <StepHeading {...progress} title={title} subtitle={props.subtitle} />;
 }
 
 interface FlowFooterProps {

@@ -14,6 +14,7 @@ import { SiteStep } from '../components/SiteStep';
 import { useFlowScreenProps } from '../components/StepLayout';
 import {
   buildBookingRequest,
+  findCommonDueKind,
   listVisitDates,
   STEPS,
   type BookingDraft,
@@ -92,7 +93,8 @@ export function BookServiceScreen({ navigation, route }: ScreenProps<'BookServic
   }
   if (step === STEPS.site) return <SiteStep {...stepProps} allDue={allDue} />;
   if (step === STEPS.service || !quote) {
-    return <ServiceStep {...stepProps} quotes={quotes} preferredKind={serviceKind} />;
+    const preferredKind = serviceKind ?? findCommonDueKind(draft.sites);
+    return <ServiceStep {...stepProps} quotes={quotes} preferredKind={preferredKind} />;
   }
   if (step === STEPS.schedule || !firstDay) {
     return <ScheduleStep {...stepProps} dates={dates} firstDay={firstDay} />;

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useShareFile } from '@/lib/downloads';
 import { Button, Card, Chip, Column, ErrorNotice, ListRow, Row, Text } from '@/shared/components';
 
-import { useShareTemplate } from '../hooks/useSiteImport';
+import { SITE_TEMPLATE } from '../hooks/useSiteImport';
 
 const REQUIRED_COLUMNS = [
   'name',
@@ -17,7 +18,7 @@ const REQUIRED_COLUMNS = [
 
 export function ImportInstructions(): ReactNode {
   const { t } = useTranslation();
-  const sharing = useShareTemplate();
+  const sharing = useShareFile();
   return (
     <>
       <Column gap="xs">
@@ -52,7 +53,7 @@ export function ImportInstructions(): ReactNode {
           icon="share-outline"
           label={t('sites.import.shareTemplate')}
           loading={sharing.isPending}
-          onPress={sharing.mutate}
+          onPress={() => sharing.mutate(SITE_TEMPLATE)}
         />
       </Card>
     </>

@@ -3,6 +3,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import type { LocalFile } from '@/adapters/types';
 import { downloadSiteTemplate, importSites, type SiteImportResult } from '@/api/generated';
 import { getAdapters } from '@/lib/adapters';
+import type { SharedFile } from '@/lib/downloads';
 import { useApiMutation } from '@/lib/queries';
 import { sendFile } from '@/lib/uploads';
 
@@ -21,6 +22,12 @@ const SPREADSHEET_MIME_TYPES = [
   'application/octet-stream',
 ];
 
+export const SITE_TEMPLATE: SharedFile = {
+  name: 'chamak-sites.xlsx',
+  mimeType: XLSX_MIME_TYPE,
+  download: (options) => downloadSiteTemplate(options),
+};
+
 export function pickSpreadsheet(): Promise<LocalFile | null> {
   return getAdapters().files.pickFile(SPREADSHEET_MIME_TYPES);
 }
@@ -34,12 +41,4 @@ export function useSiteImport(query: {
       sendFile(file, (part, options) => importSites({ ...options, query, body: { file: part } })),
     { invalidates: query.dryRun ? [] : SITE_TOPICS },
   );
-}
-
-export function useShareTemplate(): UseMutationResult<unknown, Error, void> {
-  return useApiMutation<unknown>(() => downloadSiteTemplate({ responseType: 'arraybuffer' }), {
-    invalidates: [],
-    onSuccess: (content) =>
-      getAdapters().files.shareFile(content as ArrayBuffer, 'chamak-sites.xlsx', XLSX_MIME_TYPE),
-  });
 }

@@ -1,9 +1,8 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 
 import { createSite, deleteSite, updateSite, type SiteResponse } from '@/api/generated';
 import { useApiMutation } from '@/lib/queries';
+import { useClientId } from '@/shared/hooks/useClientId';
 
 import type { SiteValues } from '../siteSchema';
 
@@ -13,12 +12,12 @@ export const SITE_TOPICS = ['sites', 'home', 'reminders', 'bookings', 'services'
 export function useSaveSite(
   siteId: string | undefined,
 ): UseMutationResult<SiteResponse, Error, SiteValues> {
-  const [newSiteId] = useState(randomUUID);
+  const clientId = useClientId();
   return useApiMutation(
     (values: SiteValues) =>
       siteId
         ? updateSite({ path: { site_id: siteId }, body: values })
-        : createSite({ body: { ...values, id: newSiteId } }),
+        : createSite({ body: { ...values, id: clientId.getId(values) } }),
     { invalidates: SITE_TOPICS },
   );
 }

@@ -5,11 +5,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { SiteResponse } from '@/api/generated';
-import { createSubmitHandler } from '@/lib/forms';
-import { showToast } from '@/lib/toast';
+import { ApiError } from '@/lib/errors';
 import type { ScreenProps } from '@/navigation/routes';
-import { BackHeader, Button, ErrorNotice, QueryFallback, Screen } from '@/shared/components';
-import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
+import { BackHeader, Button, FormScreen, QueryFallback, Screen } from '@/shared/components';
 
 import { AddressFields } from '../components/AddressFields';
 import { OptionalFields } from '../components/OptionalFields';
@@ -25,30 +23,24 @@ function SiteEditor({ site }: { site?: SiteResponse }): ReactNode {
     resolver: standardSchemaResolver(siteSchema),
     defaultValues: buildSiteInput(site),
   });
-  const { errors, isDirty, isSubmitting } = form.formState;
-  const discardGuard = useDiscardGuard(isDirty);
+  const { isDirty } = form.formState;
   const saving = useSaveSite(site?.id);
-  const submit = createSubmitHandler(form, async (values) => {
-    await saving.mutateAsync(values);
-    showToast(t(site ? 'common.saved' : 'sites.editor.added'));
-    discardGuard.allowLeaving();
-    navigation.goBack();
-  });
+  const saveSite = (values: SiteValues): Promise<SiteResponse> =>
+    saving.mutateAsync(values, {
+      // The state field cannot take focus, so its error is repeated above the Save button.
+      onError: (error) => {
+        const message = error instanceof ApiError ? error.fields.state : undefined;
+        if (message) form.setError('root', { message });
+      },
+    });
 
   return (
-    <Screen
-      header={<BackHeader title={t(site ? 'sites.editor.editTitle' : 'sites.editor.newTitle')} />}
-      footer={
-        <>
-          <ErrorNotice error={errors.root?.message ?? errors.state?.message} />
-          <Button
-            requiresConnection
-            label={t('sites.editor.save')}
-            loading={isSubmitting}
-            onPress={submit}
-          />
-        </>
-      }
+    <FormScreen
+      title={t(site ? 'sites.editor.editTitle' : 'sites.editor.newTitle')}
+      form={form}
+      onSave={saveSite}
+      saveLabel={t('sites.editor.save')}
+      savedMessage={site ? undefined : t('sites.editor.added')}
     >
       <SystemFields form={form} />
       <AddressFields form={form} />
@@ -60,8 +52,7 @@ function SiteEditor({ site }: { site?: SiteResponse }): ReactNode {
           onPress={() => navigation.dispatch(StackActions.replace('SiteImport'))}
         />
       )}
-      {discardGuard.sheet}
-    </Screen>
+    </FormScreen>
   );
 }
 
