@@ -74,15 +74,21 @@ def write_checklist(document: Document, content: ReportContent) -> None:
         document.ln(1)
 
 
-def write_photos(document: Document, content: ReportContent) -> None:
-    """Put each before photo beside the after photo with the same index."""
-    start_section(document, content.translate_label("photos"), PHOTO_HEIGHT + 8)
+def write_photo_labels(document: Document, content: ReportContent) -> None:
     document.write_columns(
         [(content.translate_label("before"), LABEL)], [(content.translate_label("after"), LABEL)]
     )
+
+
+def write_photos(document: Document, content: ReportContent) -> None:
+    """Put each before photo beside the after photo with the same index."""
+    start_section(document, content.translate_label("photos"), PHOTO_HEIGHT + 8)
+    write_photo_labels(document, content)
     width = (document.epw - COLUMN_GAP) / 2
     for pair in zip_longest(content.before_photos, content.after_photos):
-        document.reserve_height(PHOTO_HEIGHT)
+        if document.will_page_break(PHOTO_HEIGHT):
+            document.add_page()
+            write_photo_labels(document, content)
         for index, photo in enumerate(pair):
             if photo:
                 left = MARGIN + index * (width + COLUMN_GAP)

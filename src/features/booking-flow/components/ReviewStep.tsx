@@ -75,6 +75,11 @@ export function ReviewStep({
       ) : (
         <ErrorNotice error={error} />
       )}
+      {!isAgreed && (
+        <Text variant="detail" color="textMuted" align="center">
+          {t('bookingFlow.review.agreeHint')}
+        </Text>
+      )}
       <FlowFooter
         summary={{ caption: t('bookings.quote.total'), value: formatRupees(quote.total) }}
         label={t('bookingFlow.review.confirm')}

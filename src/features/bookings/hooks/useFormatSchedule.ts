@@ -13,7 +13,10 @@ export function useFormatSchedule(): (schedule: BookingSchedule) => string {
   return ({ date, slot }) => {
     const slotName = t(`common.slots.${slot}`);
     const hours = slotHours[slot];
-    const time = hours ? t('bookings.schedule.slotWithHours', { slot: slotName, hours }) : slotName;
-    return joinParts(formatRelativeDate(date), time);
+    const day = formatRelativeDate(date);
+    if (!hours) return joinParts(day, slotName);
+    // Hindi hours already begin with the part of the day.
+    if (hours.startsWith(slotName)) return joinParts(day, hours);
+    return joinParts(day, t('bookings.schedule.slotWithHours', { slot: slotName, hours }));
   };
 }

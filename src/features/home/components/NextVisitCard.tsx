@@ -44,7 +44,7 @@ export function NextVisitCard({ booking, slotHours }: NextVisitCardProps): React
       <Row gap="sm">
         {booking.providerVerified && <VerifiedBadge dark />}
         <Text fill variant="detailStrong" color="white">
-          {booking.providerId ? booking.providerName : t('home.visit.findingProvider')}
+          {booking.providerId ? booking.providerName : t('bookings.findingProvider')}
         </Text>
         <Icon name="chevron-forward" size={18} color={colors.white} />
       </Row>

@@ -39,7 +39,7 @@ function HomeContent({ home }: { home: HomeResponse }): ReactNode {
       <Hero headline={buildHeadline(home)} />
       {nextBooking && <NextVisitCard booking={nextBooking} slotHours={home.slotHours} />}
       <Button
-        label={t('sites.bookService')}
+        label={t('bookings.bookService')}
         trailingIcon="arrow-forward"
         requiresConnection={t('sites.bookOffline')}
         onPress={() => navigation.navigate('BookService')}

@@ -77,7 +77,7 @@ export function SiteDetailScreen({ navigation, route }: ScreenProps<'SiteDetail'
   );
   const bookButton = (
     <Button
-      label={t('sites.bookService')}
+      label={t('bookings.bookService')}
       requiresConnection={t('sites.bookOffline')}
       onPress={() => navigation.navigate('BookService', { siteId })}
     />
