@@ -65,6 +65,8 @@ export function Screen({
   return (
     <Page {...pageProps}>
       <KeyboardAwareScrollView
+        // Lets a hardware keyboard scroll content that has no control of its own.
+        tabIndex={0}
         bottomOffset={footerHeight + spacing.xxxl}
         keyboardShouldPersistTaps="handled"
         refreshControl={onRefresh && <RefreshControl {...refresh} />}
