@@ -16,6 +16,7 @@ interface SiteListProps {
 export function SiteList({ sites, header, renderSite }: SiteListProps): ReactNode {
   return (
     <FlashList
+      tabIndex={0}
       data={sites}
       keyExtractor={(site) => site.id}
       renderItem={({ item }) => <View style={styles.row}>{renderSite(item)}</View>}

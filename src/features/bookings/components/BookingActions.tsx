@@ -3,7 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BookingDetail } from '@/api/generated';
-import { Button, Row } from '@/shared/components';
+import { useIsOnline } from '@/lib/connectivity';
+import { Button, Row, Text } from '@/shared/components';
 
 import { CancelBookingSheet } from './CancelBookingSheet';
 import { RatingSheet } from './RatingSheet';
@@ -12,6 +13,7 @@ import { RatingSheet } from './RatingSheet';
 export function BookingActions({ booking }: { booking: BookingDetail }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const [openSheet, setOpenSheet] = useState<'cancel' | 'rating' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const { id: bookingId, status, canCancel, serviceId, serviceKind } = booking;
@@ -25,14 +27,14 @@ export function BookingActions({ booking }: { booking: BookingDetail }): ReactNo
           <>
             <Button
               fill
-              requiresConnection
+              disabled={!isOnline}
               variant="secondary"
               label={t('bookings.cancel.action')}
               onPress={() => setOpenSheet('cancel')}
             />
             <Button
               fill
-              requiresConnection
+              disabled={!isOnline}
               label={t('bookings.reschedule.action')}
               onPress={() => navigation.navigate('Reschedule', { bookingId })}
             />
@@ -63,6 +65,11 @@ export function BookingActions({ booking }: { booking: BookingDetail }): ReactNo
           />
         )}
       </Row>
+      {canCancel && !isOnline && (
+        <Text variant="detail" color="textMuted" align="center">
+          {t('common.offline.action')}
+        </Text>
+      )}
       {openSheet === 'cancel' && <CancelBookingSheet booking={booking} onClose={closeSheet} />}
       <RatingSheet booking={booking} isOpen={openSheet === 'rating'} onClose={closeSheet} />
     </>

@@ -67,6 +67,8 @@ export function BookingTimeline({ booking }: { booking: BookingDetail }): ReactN
                   variant="caption"
                   color={time ? 'text' : 'textMuted'}
                   align="center"
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
                   maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
                 >
                   {label}
