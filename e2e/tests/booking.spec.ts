@@ -1,6 +1,5 @@
 import { assignBooking, completeBooking, createBooking, createSite, getDate } from '../support/api';
 import { getVisibleText, openApp, pressControl } from '../support/app';
-import { expect, test } from '../support/fixtures';
 import {
   confirmBooking,
   continueToReviewStep,
@@ -8,6 +7,7 @@ import {
   formatDayLabel,
   SCOPE_BOX,
 } from '../support/bookingSteps';
+import { expect, test } from '../support/fixtures';
 import { importSites } from '../support/siteImport';
 
 /** Returns a function that resolves to the number of taps since this call. */
