@@ -32,6 +32,7 @@ const plugins: ExpoConfig['plugins'] = [
       locationWhenInUsePermission: 'Chamak saves where your site is, so the technician finds it.',
       locationAlwaysAndWhenInUsePermission: false,
       locationAlwaysPermission: false,
+      motionUsagePermission: false,
     },
   ],
   [
@@ -59,6 +60,16 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    // The template and the libraries declare these for features that Chamak does not use.
+    // WRITE_EXTERNAL_STORAGE stays, because the camera needs it before Android 10.
+    blockedPermissions: [
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+      'android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS',
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ACCENT_COLOR },
   },
   plugins,
