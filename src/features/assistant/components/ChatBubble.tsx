@@ -29,9 +29,9 @@ export function ChatBubble({ message, question }: ChatBubbleProps): ReactNode {
     <MessageBubble isOwn={false} body={message.body}>
       <Column gap="none" style={styles.footer}>
         <Divider />
-        <Row justify="flex-end">
+        <Row wrap justify="flex-end">
           {message.source ? (
-            <Text variant="detail" color="textMuted" fill>
+            <Text variant="detail" color="textMuted" fill style={styles.source}>
               {t('assistant.source', { source: message.source })}
             </Text>
           ) : null}
@@ -58,5 +58,9 @@ export function PendingExchange({ question }: { question: string }): ReactNode {
   );
 }
 
-// The link's own touch target supplies the space below it.
-const styles = StyleSheet.create({ footer: { marginBottom: -spacing.sm } });
+const styles = StyleSheet.create({
+  // The link's own touch target supplies the space below it.
+  footer: { marginBottom: -spacing.sm },
+  // At a large font scale, the link wraps below the source instead of squeezing it.
+  source: { minWidth: 72 },
+});

@@ -8,10 +8,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ContentResponse } from '@/api/generated';
 import { colors, sizes, spacing } from '@/lib/theme';
 import { Column, IconButton, Row } from '@/shared/components';
+import { useIsScreenActive } from '@/shared/hooks/useIsScreenActive';
 
 import { ReelPage } from './ReelPage';
 import { useContentFeed } from '../hooks/useContentFeed';
-import { useIsScreenActive } from '../hooks/useIsScreenActive';
 
 const SCROLL_EVENT_INTERVAL_MS = 50;
 

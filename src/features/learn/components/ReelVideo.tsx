@@ -9,9 +9,9 @@ import { probeServer, useIsOnline } from '@/lib/connectivity';
 import { REQUEST_TIMEOUT_MS } from '@/lib/http';
 import { colors, radii, sizes, spacing } from '@/lib/theme';
 import { Button, Column, Icon, Text, useAnnouncement } from '@/shared/components';
+import { useIsScreenActive } from '@/shared/hooks/useIsScreenActive';
 
 import { PlayBadge } from './ReelTile';
-import { useIsScreenActive } from '../hooks/useIsScreenActive';
 
 interface ReelVideoProps {
   url: string;

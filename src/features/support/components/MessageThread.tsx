@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
@@ -44,9 +44,17 @@ export function MessageThread<Message extends ThreadMessage>({
   ...props
 }: MessageThreadProps<Message>): ReactNode {
   const { t } = useTranslation();
+  const list = useRef<FlatList<Message>>(null);
   const messages = query.data ?? [];
+  const newestId = messages[0]?.id;
+  const hasEnd = Boolean(props.end);
 
-  if (messages.length === 0 && !props.end) {
+  // Without this, a message sent while scrolled up would appear off screen.
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0 });
+  }, [newestId, hasEnd]);
+
+  if (messages.length === 0 && !hasEnd) {
     return (
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {query.data ? props.empty : <QueryFallback query={query} skeleton={<ThreadSkeleton />} />}
@@ -75,6 +83,7 @@ export function MessageThread<Message extends ThreadMessage>({
   // An inverted list keeps the newest message in view when the keyboard opens. FlashList has none.
   return (
     <FlatList
+      ref={list}
       inverted
       tabIndex={0}
       data={messages}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { TicketResponse } from '@/api/generated';
 import { formatTimestamp } from '@/lib/dates';
@@ -41,7 +42,7 @@ export function TicketCard({ ticket }: { ticket: TicketResponse }): ReactNode {
         </Column>
       </Row>
       <Row wrap gap="sm" justify="space-between">
-        <Row gap="xs">
+        <Row wrap gap="xs" style={styles.chips}>
           {!isAdmin && <TicketStatusChip status={ticket.status} />}
           {ticket.isUnread && <Chip label={t('support.unread')} tone="accent" />}
           {isAdmin && booking && <Chip label={booking.reference} tone="neutral" />}
@@ -55,3 +56,5 @@ export function TicketCard({ ticket }: { ticket: TicketResponse }): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ chips: { flexShrink: 1 } });

@@ -22,14 +22,14 @@ import { BookingField } from '../components/BookingField';
 import { PhotosField } from '../components/PhotosField';
 import { usePhotoAttachments } from '../hooks/usePhotoAttachments';
 import { useCreateTicket } from '../hooks/useTickets';
-import { MAX_SUBJECT_LENGTH, ticketSchema, type TicketValues } from '../ticketSchema';
+import { formatSubject, ticketSchema, type TicketValues } from '../ticketSchema';
 
 export function NewTicketScreen({ navigation, route }: ScreenProps<'NewTicket'>): ReactNode {
   const { t } = useTranslation();
   const { subject = '', message = '', bookingId = null, chatMessageId } = route.params ?? {};
   const form = useForm<TicketValues>({
     resolver: standardSchemaResolver(ticketSchema),
-    defaultValues: { subject: subject.slice(0, MAX_SUBJECT_LENGTH), message, bookingId },
+    defaultValues: { subject: formatSubject(subject), message, bookingId },
   });
   const { errors, isDirty, isSubmitting } = form.formState;
   const { field: bookingField } = useController({ control: form.control, name: 'bookingId' });

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +13,7 @@ import {
   QueryFallback,
   Screen,
 } from '@/shared/components';
+import { useIsScreenActive } from '@/shared/hooks/useIsScreenActive';
 
 import { ReplyForm } from '../components/ReplyForm';
 import { LinkedBooking } from '../components/TicketSummary';
@@ -40,12 +40,12 @@ function CloseTicketSheet(props: { ticketId: string; onClose: () => void }): Rea
 }
 
 function useReadReceipt({ id, isUnread, lastMessageAt }: TicketResponse): void {
-  const isFocused = useIsFocused();
+  const isScreenActive = useIsScreenActive();
   const isOnline = useIsOnline();
   const { mutate: markRead } = useMarkTicketRead(id);
   useEffect(() => {
-    if (isUnread && isFocused && isOnline) markRead();
-  }, [isUnread, lastMessageAt, isFocused, isOnline, markRead]);
+    if (isUnread && isScreenActive && isOnline) markRead();
+  }, [isUnread, lastMessageAt, isScreenActive, isOnline, markRead]);
 }
 
 function LoadedTicket({ ticket }: { ticket: TicketResponse }): ReactNode {
