@@ -25,6 +25,9 @@ from chamak.main import create_api, create_app
 from chamak.migrations import has_pending_migrations, upgrade_database
 
 MAX_SOCKET_MESSAGE_BYTES = 4096
+# A worker answers no health check during its imports. On a busy host they exceed uvicorn's
+# default of 5 s, and every new worker would be killed.
+WORKER_HEALTH_CHECK_TIMEOUT_SECONDS = 60
 
 SettingsType = TypeVar("SettingsType", bound=DatabaseSettings)
 
@@ -86,6 +89,7 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> No
         host=host,
         port=port,
         workers=workers,
+        timeout_worker_healthcheck=WORKER_HEALTH_CHECK_TIMEOUT_SECONDS,
         log_config=LOGGING_CONFIG,
         # uvicorn's access log holds query strings. RequestLogMiddleware replaces it.
         access_log=False,

@@ -5,6 +5,7 @@ import logging
 import shutil
 from collections.abc import Callable
 from contextlib import suppress
+from tempfile import NamedTemporaryFile
 from typing import BinaryIO, TypeVar
 
 import fsspec
@@ -27,6 +28,9 @@ S3_CLIENT_CONFIG = {
     # s3fs does the retrying; attempts of botocore would multiply with its own.
     "retries": {"total_max_attempts": 1},
 }
+# read_timeout does not apply while an S3 write waits to send its body.
+FILE_WRITE_TIMEOUT_SECONDS = 10
+STREAM_WRITE_TIMEOUT_SECONDS = 60
 
 
 class Storage:
@@ -43,14 +47,26 @@ class Storage:
         await self._run_operation(lambda: self._filesystem.makedirs(self._root, exist_ok=True))
 
     async def write_file(self, key: str, content: bytes) -> None:
-        await self._write_path(key, lambda path: self._filesystem.pipe_file(path, content))
+        def write_content(path: str) -> None:
+            self._filesystem.pipe_file(path, content, timeout=FILE_WRITE_TIMEOUT_SECONDS)
+
+        await self._write_path(key, write_content)
 
     async def write_stream(self, key: str, source: BinaryIO) -> None:
         """Copy `source` to `key` in blocks, without holding all of it in memory."""
 
         def copy_stream(path: str) -> None:
-            with self._filesystem.open(path, "wb", block_size=BLOCK_BYTES) as target:
-                shutil.copyfileobj(source, target)
+            # put_file needs a named file. The streaming alternative, open(), has no timeout.
+            with NamedTemporaryFile() as copy:
+                shutil.copyfileobj(source, copy)
+                copy.flush()
+                self._filesystem.put_file(
+                    copy.name,
+                    path,
+                    chunksize=BLOCK_BYTES,
+                    max_concurrency=1,
+                    timeout=STREAM_WRITE_TIMEOUT_SECONDS,
+                )
 
         await self._write_path(key, copy_stream)
 

@@ -70,7 +70,7 @@ def test_download_from_unreachable_s3_returns_503(customer, use_unreachable_s3):
     assert get_error(response) == (503, "storage_unavailable")
 
 
-def test_unresponsive_s3_returns_503_after_two_attempts(
+def test_download_from_unresponsive_s3_returns_503_after_two_attempts(
     customer, server_socket, use_unreachable_s3, monkeypatch
 ):
     upload_id = scenarios.upload_photo(customer, "ticket_photo")
@@ -82,6 +82,16 @@ def test_unresponsive_s3_returns_503_after_two_attempts(
 
     assert get_error(response) == (503, "storage_unavailable")
     assert count_connections(server_socket) == 2
+
+
+def test_upload_to_unresponsive_s3_returns_503(
+    customer, server_socket, use_unreachable_s3, monkeypatch
+):
+    monkeypatch.setattr("chamak.core.storage.FILE_WRITE_TIMEOUT_SECONDS", 0.5)
+    server_socket.listen()
+    use_unreachable_s3()
+
+    assert get_error(send_photo(customer)) == (503, "storage_unavailable")
 
 
 def test_upload_to_missing_storage_directory_returns_503(customer, settings):

@@ -1,0 +1,55 @@
+"""first_release_data.sql matches revision 0001, and must not change with later revisions."""
+
+from pathlib import Path
+
+import psycopg
+import pytest
+from alembic import command
+from sqlalchemy import select
+
+from chamak.bookings.models import Booking
+from chamak.migrations import build_alembic_config, has_pending_migrations, upgrade_database
+from chamak.reports.models import Report
+from dev.databases import create_temporary_database, open_session
+
+FIRST_REVISION = "0001"
+FIRST_RELEASE_DATA = Path(__file__).with_name("first_release_data.sql")
+
+
+@pytest.fixture(scope="module")
+def upgraded_url():
+    with create_temporary_database(FIRST_REVISION) as url:
+        with psycopg.connect(url) as connection:
+            connection.execute(FIRST_RELEASE_DATA.read_bytes())
+        upgrade_database(url)
+        yield url
+
+
+def test_upgrade_keeps_bookings_of_first_release(upgraded_url):
+    with open_session(upgraded_url) as session:
+        bookings = session.scalars(select(Booking).order_by(Booking.date))
+
+        assert [(booking.status, booking.total) for booking in bookings] == [
+            ("completed", 1298),
+            ("requested", 1298),
+        ]
+
+
+def test_upgrade_keeps_report_of_first_release(upgraded_url):
+    with open_session(upgraded_url) as session:
+        report = session.scalars(select(Report)).one()
+
+        assert report.notes == "All panels done. The system restarted normally."
+
+
+def test_upgraded_schema_matches_models(upgraded_url):
+    """Runs `alembic check`, which raises if a model change has no migration."""
+    command.check(build_alembic_config(upgraded_url))
+
+
+def test_newer_schema_needs_no_migration():
+    with create_temporary_database("base") as url:
+        with psycopg.connect(url) as connection:
+            connection.execute("INSERT INTO alembic_version VALUES ('next_release')")
+
+        assert not has_pending_migrations(url)
