@@ -45,6 +45,15 @@ describe('application', () => {
     expect(screen.queryByText('Upcoming')).toBeNull();
   });
 
+  it('offers notifications while the application is pending', async () => {
+    const profile = buildOwnProfile({ status: 'pending' });
+    const { adapters } = await openProviderApp('jobs', { profile });
+
+    await pressControl('Turn on notifications');
+
+    expect(adapters.notifications.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
   it('keeps a name that awaits review when the pincodes change', async () => {
     const profile = buildOwnProfile({ pendingBusinessName: 'Sunline Solar' });
     const save = mockRoute('PUT /me/provider-profile', profile);

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ProviderProfileResponse } from '@/api/generated';
+import { PermissionPrompt } from '@/features/notifications/components/PermissionPrompt';
 import { formatTimestamp } from '@/lib/dates';
 import {
   Button,
@@ -78,6 +79,7 @@ export function ApplicationStatus({ profile }: { profile: ProviderProfileRespons
           value={t('jobs.application.pincodeCount', { count: profile.pincodes.length })}
         />
       </Card>
+      {!isRejected && <PermissionPrompt />}
       <Button
         variant={isRejected ? 'primary' : 'secondary'}
         label={t(`jobs.stages.${stage}.action`)}
