@@ -26,7 +26,7 @@ async function startDraft(page, t) {
   await page.getByRole('button', { name: t('jobs.photos.states.uploaded') }).waitFor();
   for (const index of [0, 2, 5]) await page.getByRole('radio').nth(index).click();
   await fillField(page, t('jobs.report.issues'), 'Loose cable clip on the east row');
-  await page.getByText(t('jobs.photos.before.title')).scrollIntoViewIfNeeded();
+  await page.getByRole('heading', { name: t('jobs.photos.before.title') }).scrollIntoViewIfNeeded();
 }
 
 const assignedPath = buildJobPath('assigned');

@@ -26,7 +26,6 @@ const STEPS = [
 
 export function ApplicationInvitation(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <EmptyState title={t('jobs.invitation.title')} message={t('jobs.invitation.message')}>
       <Card>
@@ -34,10 +33,6 @@ export function ApplicationInvitation(): ReactNode {
           <ListRow key={name} icon={icon} title={t(`jobs.invitation.${name}`)} />
         ))}
       </Card>
-      <Button
-        label={t('jobs.invitation.action')}
-        onPress={() => navigation.navigate('ProviderApplication')}
-      />
     </EmptyState>
   );
 }

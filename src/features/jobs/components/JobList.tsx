@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +11,7 @@ import { countDaysUntil, formatRelativeDate } from '@/lib/dates';
 import { formatNumber, joinParts } from '@/lib/format';
 import { queryClient } from '@/lib/queryCache';
 import {
+  Button,
   EmptyState,
   FilterChips,
   ListScreen,
@@ -74,6 +76,7 @@ function JobStats(): ReactNode {
 /** The Jobs tab of a verified provider. */
 export function JobList({ profile }: { profile: ProviderProfileResponse }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [period, setPeriod] = useState<JobPeriod>('upcoming');
   const query = useJobs(period);
 
@@ -116,7 +119,15 @@ export function JobList({ profile }: { profile: ProviderProfileResponse }): Reac
           <EmptyState
             title={t(`jobs.periods.${period}.emptyTitle`)}
             message={t(`jobs.periods.${period}.emptyMessage`)}
-          />
+          >
+            {period === 'upcoming' && (
+              <Button
+                variant="secondary"
+                label={t('jobs.addPincodes')}
+                onPress={() => navigation.navigate('ProviderApplication')}
+              />
+            )}
+          </EmptyState>
         }
       />
     </ListScreen>
