@@ -22,7 +22,11 @@ export function IconButton({ variant = 'round', ...props }: IconButtonProps): Re
       aria-label={props.label}
       disabled={props.disabled}
       onPress={() => props.onPress()}
-      style={[styles.base, styles[variant], props.disabled && styles.disabled]}
+      style={[
+        styles.base,
+        styles[variant],
+        props.disabled && variant !== 'overlay' && styles.disabled,
+      ]}
     >
       <Icon name={props.icon} size={22} color={props.disabled ? colors.textMuted : enabledColor} />
       {props.badge && <View style={styles.badge}>{props.badge}</View>}

@@ -107,13 +107,15 @@ export function WeeklyChart({
           variant="overlay"
           icon="chevron-back"
           label={t('manage.overview.previous')}
-          onPress={() => setSelectedIndex(Math.max(0, selectedIndex - 1))}
+          disabled={selectedIndex === 0}
+          onPress={() => setSelectedIndex(selectedIndex - 1)}
         />
         <IconButton
           variant="overlay"
           icon="chevron-forward"
           label={t('manage.overview.next')}
-          onPress={() => setSelectedIndex(Math.min(lastIndex, selectedIndex + 1))}
+          disabled={selectedIndex === lastIndex}
+          onPress={() => setSelectedIndex(selectedIndex + 1)}
         />
       </Row>
       <Row gap="none" role="radiogroup" aria-label={t('manage.overview.chartLabel')}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatPhone, joinParts } from '@/lib/format';
+import { formatPhone } from '@/lib/format';
 import { callPhone } from '@/lib/links';
 import { Column, IconButton, ListRow, Row, type IconName } from '@/shared/components';
 
@@ -22,7 +22,7 @@ export function ContactRow({ icon, name, detail, phone, onPress }: ContactRowPro
         <ListRow
           icon={icon}
           title={name}
-          subtitle={joinParts(detail, phone && formatPhone(phone).replace(' ', '\u00A0'))}
+          subtitle={phone ? `${detail}\n${formatPhone(phone)}` : detail}
           onPress={onPress}
         />
       </Column>
