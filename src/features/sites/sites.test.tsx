@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildPage, mockRefusal, mockRoute } from '@test/api';
 import { buildSite } from '@test/factories/sites';
@@ -124,7 +124,7 @@ describe('editor', () => {
 
     await pressControl('Save site');
 
-    expect(await screen.findAllByText(message)).toHaveLength(2);
+    await waitFor(() => expect(screen.getAllByText(message)).toHaveLength(2));
   });
 
   it('sends the same id when a save is retried', async () => {
