@@ -4,15 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { SlotHoursSettings } from '@/api/generated';
 import { formatTimeOfDay } from '@/lib/dates';
-import {
-  Card,
-  Column,
-  FormSelectField,
-  ListRow,
-  Notice,
-  Row,
-  type Option,
-} from '@/shared/components';
+import { Card, FormSelectField, ListRow, Notice, type Option } from '@/shared/components';
 import { FormScreen } from '@/shared/components/FormScreen';
 import { usePublicSettings } from '@/shared/hooks/usePublicSettings';
 
@@ -41,18 +33,15 @@ function SlotHoursForm({ slotHours }: { slotHours: SlotHoursSettings }): ReactNo
       {SLOTS.map(({ slot, icon, firstHour, lastHour }) => (
         <Card key={slot}>
           <ListRow icon={icon} title={t(`common.slots.${slot}`)} />
-          <Row align="flex-start">
-            {([`${slot}Start`, `${slot}End`] as const).map((name) => (
-              <Column key={name} fill>
-                <FormSelectField
-                  control={form.control}
-                  name={name}
-                  label={t(`manage.slotHours.${name}`)}
-                  options={listHalfHourOptions(firstHour, lastHour)}
-                />
-              </Column>
-            ))}
-          </Row>
+          {([`${slot}Start`, `${slot}End`] as const).map((name) => (
+            <FormSelectField
+              key={name}
+              control={form.control}
+              name={name}
+              label={t(`manage.slotHours.${name}`)}
+              options={listHalfHourOptions(firstHour, lastHour)}
+            />
+          ))}
         </Card>
       ))}
       <Notice tone="info" message={t('manage.slotHours.note')} />
