@@ -43,7 +43,7 @@ export function JobSummaryCard({ job }: { job: BookingDetail }): ReactNode {
             {formatDate(job.date, 'longWithWeekday')}
           </Text>
           <Text variant="detail" color="textMutedOnDark">
-            {joinParts(t(`common.slots.${job.slot}`), slotHours[job.slot])}
+            {slotHours[job.slot] ?? t(`common.slots.${job.slot}`)}
           </Text>
         </Column>
       </Row>
