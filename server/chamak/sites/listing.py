@@ -16,15 +16,13 @@ from chamak.sites.schemas import SiteFilter, SiteOverview, SiteQuery
 
 DUE_WINDOW = timedelta(days=14)
 
+# With a condition on the customer too, the planner can scan all of their bookings for each site.
 IS_REMINDER_UNBOOKED = ~exists().where(
-    Booking.customer_id == Reminder.owner_id,
     Booking.site_id == Reminder.site_id,
     Booking.service_kind == Reminder.service_kind,
     IS_ACTIVE,
 )
-IS_SITE_BOOKED = exists().where(
-    Booking.customer_id == Site.owner_id, Booking.site_id == Site.id, IS_ACTIVE
-)
+IS_SITE_BOOKED = exists().where(Booking.site_id == Site.id, IS_ACTIVE)
 NEEDS_FIRST_VISIT = Site.last_serviced_at.is_(None) & ~IS_SITE_BOOKED
 
 NEXT_REMINDER = (
