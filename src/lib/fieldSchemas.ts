@@ -1,5 +1,5 @@
 /** Form-field checks. They give quick feedback; the server's checks decide. */
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { formatNumber } from './format';
 import { i18n } from './i18n';
@@ -22,18 +22,32 @@ export function isPincode(text: string): boolean {
   return /^[1-9]\d{5}$/.test(normalizeNumericText(text));
 }
 
-export function createOptionalTextSchema(maxLength: number): z.ZodMiniString<string> {
-  const error = (): string => i18n.t('common.validation.tooLong', { maxLength });
-  return z.string().check(z.trim(), z.maxLength(maxLength, { error }));
+type TextSchema = z.ZodType<string, z.ZodTypeDef, string>;
+
+// Messages are functions, so that they use the language at the time of validation.
+export function getRequiredError(): { message: string } {
+  return { message: i18n.t('common.validation.required') };
 }
 
-export function createRequiredTextSchema(maxLength: number): z.ZodMiniString<string> {
-  const error = (): string => i18n.t('common.validation.required');
-  return createOptionalTextSchema(maxLength).check(z.minLength(1, { error }));
+export function createOptionalTextSchema(maxLength: number): TextSchema {
+  return z
+    .string()
+    .trim()
+    .refine(
+      (text) => text.length <= maxLength,
+      () => ({ message: i18n.t('common.validation.tooLong', { maxLength }) }),
+    );
+}
+
+export function createRequiredTextSchema(maxLength: number): TextSchema {
+  return createOptionalTextSchema(maxLength).refine((text) => text !== '', getRequiredError);
 }
 
 /** Parses a typed whole number, with or without grouping commas. */
-export function createIntegerSchema(min: number, max: number): z.ZodMiniType<number, string> {
+export function createIntegerSchema(
+  min: number,
+  max: number,
+): z.ZodType<number, z.ZodTypeDef, string> {
   const parseInteger = (text: string): number => {
     const digits = normalizeNumericText(text);
     return /^\d+(,\d{2,3})*$/.test(digits) && !/,\d{2}$/.test(digits)
@@ -42,19 +56,23 @@ export function createIntegerSchema(min: number, max: number): z.ZodMiniType<num
   };
   const isInRange = (text: string): boolean =>
     parseInteger(text) >= min && parseInteger(text) <= max;
-  const error = (): string =>
-    i18n.t('common.validation.integerRange', { min: formatNumber(min), max: formatNumber(max) });
-  return z.pipe(z.string().check(z.refine(isInRange, { error })), z.transform(parseInteger));
+  const range = { min: formatNumber(min), max: formatNumber(max) };
+  return z
+    .string()
+    .refine(isInRange, () => ({ message: i18n.t('common.validation.integerRange', range) }))
+    .transform(parseInteger);
 }
 
-const phoneError = (): string => i18n.t('common.validation.phone');
+function getPhoneError(): { message: string } {
+  return { message: i18n.t('common.validation.phone') };
+}
 
-export const phoneSchema = z.string().check(z.refine(isMobileNumber, { error: phoneError }));
+export const phoneSchema = z.string().refine(isMobileNumber, getPhoneError);
 
 export const optionalPhoneSchema = z
   .string()
-  .check(z.refine((text) => !text.trim() || isMobileNumber(text), { error: phoneError }));
+  .refine((text) => !text.trim() || isMobileNumber(text), getPhoneError);
 
 export const pincodeSchema = z
   .string()
-  .check(z.refine(isPincode, { error: () => i18n.t('common.validation.pincode') }));
+  .refine(isPincode, () => ({ message: i18n.t('common.validation.pincode') }));

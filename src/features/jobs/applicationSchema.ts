@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { ProviderProfileResponse } from '@/api/generated';
 import {
@@ -29,19 +29,22 @@ function findPincodesError(text: string): string | undefined {
   return undefined;
 }
 
-const pincodesTextSchema = z.string().check(
-  z.refine((text) => !findPincodesError(text), {
-    error: ({ input }) => findPincodesError(String(input)),
-  }),
-);
+const pincodesSchema = z
+  .string()
+  .refine(
+    (text) => !findPincodesError(text),
+    (text) => ({ message: findPincodesError(text) }),
+  )
+  .transform(splitPincodes);
 
 export const applicationSchema = z.object({
   businessName: createRequiredTextSchema(120),
   experienceYears: createIntegerSchema(0, 60),
-  pincodes: z.pipe(pincodesTextSchema, z.transform(splitPincodes)),
-  idDocumentId: z
-    .string()
-    .check(z.minLength(1, { error: () => i18n.t('jobs.application.documentRequired') })),
+  pincodes: pincodesSchema,
+  idDocumentId: z.string().refine(
+    (id) => id !== '',
+    () => ({ message: i18n.t('jobs.application.documentRequired') }),
+  ),
 });
 
 export type ApplicationInput = z.input<typeof applicationSchema>;

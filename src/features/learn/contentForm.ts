@@ -1,7 +1,11 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { ContentType, type AdminContentResponse, type ContentFields } from '@/api/generated';
-import { createOptionalTextSchema, createRequiredTextSchema } from '@/lib/fieldSchemas';
+import {
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  getRequiredError,
+} from '@/lib/fieldSchemas';
 import { i18n } from '@/lib/i18n';
 
 const MAX_TITLE_LENGTH = 120;
@@ -13,7 +17,7 @@ export function isHttpsUrl(text: string): boolean {
 }
 
 const fieldsSchema = z.object({
-  type: z.enum(ContentType),
+  type: z.nativeEnum(ContentType),
   title: createRequiredTextSchema(MAX_TITLE_LENGTH),
   titleHi: createOptionalTextSchema(MAX_TITLE_LENGTH),
   body: createOptionalTextSchema(MAX_BODY_LENGTH),
@@ -25,16 +29,15 @@ const fieldsSchema = z.object({
 
 export type ContentFormValues = z.infer<typeof fieldsSchema>;
 
-export const contentSchema = fieldsSchema.check(
-  z.refine<ContentFormValues>(({ type, body }) => type === 'reel' || body !== '', {
-    path: ['body'],
-    error: () => i18n.t('common.validation.required'),
-  }),
-  z.refine<ContentFormValues>(
+export const contentSchema = fieldsSchema
+  .refine(
+    ({ type, body }) => type === 'reel' || body !== '',
+    () => ({ ...getRequiredError(), path: ['body'] }),
+  )
+  .refine(
     ({ type, videoId, videoUrl }) => type !== 'reel' || videoId !== null || isHttpsUrl(videoUrl),
-    { path: ['videoUrl'], error: () => i18n.t('learn.editor.videoRequired') },
-  ),
-);
+    () => ({ message: i18n.t('learn.editor.videoRequired'), path: ['videoUrl'] }),
+  );
 
 export function toFormValues(content: AdminContentResponse | undefined): ContentFormValues {
   return {

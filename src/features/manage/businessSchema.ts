@@ -1,28 +1,34 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { State } from '@/api/generated';
-import { createOptionalTextSchema, createRequiredTextSchema } from '@/lib/fieldSchemas';
+import {
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  getRequiredError,
+} from '@/lib/fieldSchemas';
 import { i18n } from '@/lib/i18n';
 
 const emailSchema = z
   .string()
-  .check(
-    z.trim(),
-    z.regex(z.regexes.email, { error: () => i18n.t('manage.business.emailInvalid') }),
+  .trim()
+  .refine(
+    (text) => z.string().email().safeParse(text).success,
+    () => ({ message: i18n.t('manage.business.emailInvalid') }),
   );
 
 // The server checks the GSTIN's check character and the numbering plan of the phone.
 export const businessSchema = z.object({
   legalName: createRequiredTextSchema(120),
   address: createRequiredTextSchema(500),
-  state: z.enum(State, { error: () => i18n.t('common.validation.required') }),
+  state: z.nativeEnum(State, { errorMap: getRequiredError }),
   gstin: createRequiredTextSchema(30),
   signatory: createRequiredTextSchema(120),
   phone: createRequiredTextSchema(40),
   email: emailSchema,
   accountsEmail: emailSchema,
-  upiId: createOptionalTextSchema(165).check(
-    z.regex(/^([\w.-]{2,}@[a-z]{2,})?$/i, { error: () => i18n.t('manage.business.upiInvalid') }),
+  upiId: createOptionalTextSchema(165).refine(
+    (text) => /^([\w.-]{2,}@[a-z]{2,})?$/i.test(text),
+    () => ({ message: i18n.t('manage.business.upiInvalid') }),
   ),
 });
 

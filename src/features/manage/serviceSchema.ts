@@ -1,10 +1,11 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { ServiceKind, type EditableService, type ServiceTemplate } from '@/api/generated';
 import {
   createIntegerSchema,
   createOptionalTextSchema,
   createRequiredTextSchema,
+  getRequiredError,
   normalizeNumericText,
 } from '@/lib/fieldSchemas';
 import { i18n } from '@/lib/i18n';
@@ -20,23 +21,23 @@ function splitLines(text: string): string[] {
     .filter(Boolean);
 }
 
-const linesSchema = z.string().check(
-  z.refine((text) => splitLines(text).length <= MAX_LINE_COUNT, {
-    error: () => i18n.t('manage.service.tooManyLines', { limit: MAX_LINE_COUNT }),
-  }),
-  z.refine((text) => splitLines(text).every((line) => line.length <= MAX_LINE_LENGTH), {
-    error: () => i18n.t('manage.service.lineTooLong', { limit: MAX_LINE_LENGTH }),
-  }),
-);
+const linesSchema = z
+  .string()
+  .refine(
+    (text) => splitLines(text).length <= MAX_LINE_COUNT,
+    () => ({ message: i18n.t('manage.service.tooManyLines', { limit: MAX_LINE_COUNT }) }),
+  )
+  .refine(
+    (text) => splitLines(text).every((line) => line.length <= MAX_LINE_LENGTH),
+    () => ({ message: i18n.t('manage.service.lineTooLong', { limit: MAX_LINE_LENGTH }) }),
+  );
 
-const requiredLinesSchema = z.pipe(
-  linesSchema.check(z.regex(/\S/, { error: () => i18n.t('common.validation.required') })),
-  z.transform(splitLines),
-);
+const requiredLinesSchema = linesSchema
+  .refine((text) => text.trim() !== '', getRequiredError)
+  .transform(splitLines);
 
-const optionalLinesSchema = z.pipe(
-  linesSchema,
-  z.transform((text) => (text.trim() ? splitLines(text) : null)),
+const optionalLinesSchema = linesSchema.transform((text) =>
+  text.trim() ? splitLines(text) : null,
 );
 
 export const pricesSchema = z.object({
@@ -44,15 +45,16 @@ export const pricesSchema = z.object({
   perKwPrice: createIntegerSchema(0, MAX_PRICE),
 });
 
-export const serviceSchema = z.extend(pricesSchema, {
+export const serviceSchema = pricesSchema.extend({
   name: createRequiredTextSchema(120),
   nameHi: createOptionalTextSchema(120),
-  kind: z.enum(ServiceKind),
+  kind: z.nativeEnum(ServiceKind),
   sac: z
     .string()
-    .check(
-      z.overwrite(normalizeNumericText),
-      z.regex(/^99\d{4}$/, { error: () => i18n.t('manage.service.sacInvalid') }),
+    .transform(normalizeNumericText)
+    .refine(
+      (text) => /^99\d{4}$/.test(text),
+      () => ({ message: i18n.t('manage.service.sacInvalid') }),
     ),
   inclusions: requiredLinesSchema,
   inclusionsHi: optionalLinesSchema,

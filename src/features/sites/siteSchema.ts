@@ -1,5 +1,5 @@
 import type { UseFormReturn } from 'react-hook-form';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { RoofType, SiteType, type SiteResponse, type State } from '@/api/generated';
 import {
@@ -22,20 +22,19 @@ function parseCapacity(text: string): number {
   return isNumber ? Number(digits.replaceAll(',', '')) : NaN;
 }
 
-const capacitySchema = z.string().check(
-  z.refine((text) => parseCapacity(text) > 0 && parseCapacity(text) <= MAX_CAPACITY_KW, {
-    error: () => i18n.t('sites.editor.capacityInvalid'),
-  }),
+const capacitySchema = z.string().refine(
+  (text) => parseCapacity(text) > 0 && parseCapacity(text) <= MAX_CAPACITY_KW,
+  () => ({ message: i18n.t('sites.editor.capacityInvalid') }),
 );
 
 export const cleaningIntervalSchema = createIntegerSchema(8, 365);
 
 export const siteSchema = z.object({
   name: createRequiredTextSchema(120),
-  type: z.enum(SiteType),
+  type: z.nativeEnum(SiteType),
   capacityKw: capacitySchema,
   panelCount: createIntegerSchema(1, 50_000),
-  roofType: z.enum(RoofType),
+  roofType: z.nativeEnum(RoofType),
   address: createRequiredTextSchema(500),
   pincode: pincodeSchema,
   state: z.custom<State | null>(),
