@@ -27,6 +27,14 @@ interface SheetProps {
 export function Sheet({ title, subtitle, onClose, footer, ...props }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const heading = (
+    <Column gap="xs">
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
+      {subtitle ? <Text color="textMuted">{subtitle}</Text> : null}
+    </Column>
+  );
   return (
     <Modal
       transparent
@@ -51,16 +59,19 @@ export function Sheet({ title, subtitle, onClose, footer, ...props }: SheetProps
           ]}
         >
           <View style={styles.handle} />
-          <Column gap="xs" style={styles.section}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            {subtitle ? <Text color="textMuted">{subtitle}</Text> : null}
-          </Column>
           {props.containsList ? (
-            <View style={styles.fill}>{props.children}</View>
+            <>
+              <View style={styles.section}>{heading}</View>
+              <View style={styles.fill}>{props.children}</View>
+            </>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            // The heading scrolls too, which leaves room for a field above a small phone's keyboard.
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {heading}
               {props.children}
             </ScrollView>
           )}
