@@ -2,12 +2,12 @@ import { onlineManager } from '@tanstack/react-query';
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 
 import { deviceFiles } from '@/adapters/deviceFiles';
-import { API_URL, mockRoute } from '@test/api';
+import { API_URL } from '@test/api';
 import { PICKED_PHOTO } from '@test/fakeAdapters';
 
 import { installAdapters } from './adapters';
 import { configureApiClient } from './http';
-import { sendFile, uploadFile } from './uploads';
+import { sendFile } from './uploads';
 
 /** Starts a request that never ends, and returns the options that it was given. */
 function startEndlessRequest() {
@@ -19,13 +19,25 @@ function startEndlessRequest() {
   });
 }
 
-beforeEach(() => {
+/** axios reads the global FormData when it loads. A phone installs React Native's before that. */
+function loadClientWithNativeFormData() {
   global.FormData = NativeFormData;
+  let client;
+  jest.isolateModules(() => {
+    jest.requireActual('./adapters').installAdapters({ files: deviceFiles });
+    jest.requireActual('./http').configureApiClient(API_URL);
+    client = { ...jest.requireActual('@test/api'), ...jest.requireActual('./uploads') };
+  });
+  return client;
+}
+
+beforeEach(() => {
   installAdapters({ files: deviceFiles });
   configureApiClient(API_URL);
 });
 
 it('sends the file as a part that React Native reads from disk', async () => {
+  const { mockRoute, uploadFile } = loadClientWithNativeFormData();
   const upload = mockRoute('POST /uploads', { id: 'upload-1' });
 
   await uploadFile(PICKED_PHOTO, 'report_photo');

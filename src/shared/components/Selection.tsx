@@ -73,6 +73,7 @@ export function SwitchRow({
 }: SwitchRowProps): ReactNode {
   const control = (
     <Switch
+      accessible
       aria-label={title}
       value={value}
       onValueChange={onChange}
