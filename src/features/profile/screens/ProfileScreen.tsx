@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ApplicationRow } from '@/features/jobs/components/ApplicationRow';
 import { NotificationRows } from '@/features/notifications/components/NotificationRows';
 import { SupportRow } from '@/features/support/components/SupportRow';
-import { ApplicationRow } from '@/features/jobs/components/ApplicationRow';
 import { formatPhone, joinParts } from '@/lib/format';
 import { useSession } from '@/lib/SessionContext';
 import { Avatar, Card, Column, ListRow, Row, Screen, TabHeader, Text } from '@/shared/components';
