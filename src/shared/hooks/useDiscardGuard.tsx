@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '@/shared/components';
+import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
 
 interface DiscardGuard {
   /** Render this anywhere in the screen. */
