@@ -7,6 +7,7 @@ import { hi } from '@/locales/hi';
 import { signInAccount } from './api';
 import { openApp } from './app';
 import { expect, test } from './fixtures';
+import { runWithLargeText } from './fontScale';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const SMALL_VIEWPORT = { width: 320, height: 640 };
@@ -58,6 +59,7 @@ async function interceptReads(page, apiUrl, handleRoute) {
  * - `path`: the deep link, or `(account) => path`.
  * - `arrange`: `(page, t)` steps after opening. Find controls with `t(key)`, so that Hindi works.
  * - `variants`: any of 'small', 'hindi', 'tall', 'offline', 'loading' and 'failed'.
+ *   'small' also captures the screen with large text.
  */
 export function defineScreenshots(name, { account, path = '/', arrange, variants = [] }) {
   async function openScreen({ page, apiUrl, admin }) {
@@ -78,6 +80,12 @@ export function defineScreenshots(name, { account, path = '/', arrange, variants
     await showScreen({ page, apiUrl, admin }, 'en');
     await saveScreenshot(page, name);
     await expectAccessiblePage(page);
+    if (variants.includes('small')) {
+      await runWithLargeText(page, async () => {
+        await waitForContent(page);
+        await saveScreenshot(page, `${name}-large-text`);
+      });
+    }
     const viewport = page.viewportSize();
     for (const [variant, size] of Object.entries({ small: SMALL_VIEWPORT, tall: TALL_VIEWPORT })) {
       if (!variants.includes(variant)) continue;
