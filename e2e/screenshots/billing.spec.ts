@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import { pressControl } from '../support/app';
+import { EMPTY_PAGE, replaceResponse } from '../support/responses';
 import { DATA_VARIANTS, defineScreenshots, FORM_VARIANTS } from '../support/screenshots';
 
 async function findCompletedBookingId(account) {
@@ -12,6 +15,11 @@ defineScreenshots('invoice', {
   variants: DATA_VARIANTS,
 });
 
+defineScreenshots('invoice-not-found', {
+  account: 'customer@example.com',
+  path: `/bookings/${randomUUID()}/invoice`,
+});
+
 defineScreenshots('booking-share', {
   account: 'customer@example.com',
   path: async (account) => `/bookings/${await findCompletedBookingId(account)}`,
@@ -23,13 +31,19 @@ defineScreenshots('job-cash', {
   account: 'provider@example.com',
   path: async (account) => `/jobs/${await findCompletedBookingId(account)}`,
   arrange: (page, t) => pressControl(page, t('billing.payment.recordCash')),
-  variants: ['hindi'],
+  variants: ['small', 'hindi'],
 });
 
 defineScreenshots('unpaid', {
   account: 'admin@example.com',
   path: '/manage/unpaid',
   variants: DATA_VARIANTS,
+});
+
+defineScreenshots('unpaid-empty', {
+  account: 'admin@example.com',
+  path: '/manage/unpaid',
+  arrange: replaceResponse('/admin/unpaid-bookings', EMPTY_PAGE),
 });
 
 defineScreenshots('unpaid-no-match', {

@@ -1,5 +1,6 @@
 import { createAccount, createBooking, createSite, getDate } from '../support/api';
 import { pressControl } from '../support/app';
+import { EMPTY_PAGE, refuseRequest, replaceResponse } from '../support/responses';
 import { DATA_VARIANTS, defineScreenshots } from '../support/screenshots';
 
 const account = 'admin@example.com';
@@ -54,6 +55,12 @@ async function createBatchBookings({ apiUrl, admin }) {
 
 defineScreenshots('queue', { account, path: '/queue', variants: [...DATA_VARIANTS, 'tall'] });
 
+defineScreenshots('queue-empty', {
+  account,
+  path: '/queue',
+  arrange: replaceResponse('/admin/queue', EMPTY_PAGE),
+});
+
 defineScreenshots('queue-attention', {
   account,
   path: '/queue',
@@ -81,10 +88,15 @@ defineScreenshots('queue-selection', {
   account,
   path: '/queue',
   arrange: selectTwoBookings,
-  variants: ['small'],
+  variants: ['small', 'hindi', 'offline'],
 });
 
-defineScreenshots('queue-batch', { account, path: '/queue', arrange: openBatchSheet });
+defineScreenshots('queue-batch', {
+  account,
+  path: '/queue',
+  arrange: openBatchSheet,
+  variants: ['small', 'hindi'],
+});
 
 defineScreenshots('queue-batch-results', {
   account: createBatchBookings,
@@ -122,12 +134,14 @@ defineScreenshots('admin-booking-resolve', {
   account,
   path: findEscalatedPath('incident'),
   arrange: (page, t) => pressControl(page, t('queue.resolve.action')),
+  variants: ['small', 'hindi'],
 });
 
 defineScreenshots('admin-booking-revert', {
   account,
   path: findBookingPath('today', ({ status }) => status === 'in_progress'),
   arrange: (page, t) => pressControl(page, t('queue.revert.action')),
+  variants: ['hindi'],
 });
 
 defineScreenshots('admin-booking-refused', {
@@ -135,9 +149,7 @@ defineScreenshots('admin-booking-refused', {
   path: findBookingPath('to_assign', ({ hasCoverage }) => hasCoverage),
   arrange: async (page, t) => {
     const message = 'Another admin has just assigned this booking to Sunline Services.';
-    await page.route('**/assign', (route) =>
-      route.fulfill({ status: 409, json: { code: 'booking_already_assigned', message } }),
-    );
+    await refuseRequest(page, '**/assign', 409, { code: 'booking_already_assigned', message });
     await openAssignSheet(page, t);
     await page
       .getByRole('dialog')
@@ -151,11 +163,18 @@ defineScreenshots('admin-booking-not-found', { account, path: `/queue/${UNKNOWN_
 
 defineScreenshots('providers', { account, path: '/providers', variants: DATA_VARIANTS });
 
+defineScreenshots('providers-empty', {
+  account,
+  path: '/providers',
+  arrange: replaceResponse('/admin/providers', EMPTY_PAGE),
+});
+
 defineScreenshots('providers-verified', {
   account,
   path: '/providers',
-  arrange: (page) => page.getByRole('radio', { name: /^Verified/ }).click(),
-  variants: ['small'],
+  arrange: (page, t) =>
+    page.getByRole('radio', { name: t('providers.views.verified.label') }).click(),
+  variants: ['small', 'hindi'],
 });
 
 defineScreenshots('providers-no-match', {
@@ -173,17 +192,27 @@ defineScreenshots('provider-applicant', {
   variants: DATA_VARIANTS,
 });
 
+defineScreenshots('provider-reject-invalid', {
+  account,
+  path: findProviderPath('Deccan'),
+  arrange: async (page, t) => {
+    await pressControl(page, t('providers.decisions.reject.action'));
+    await page.getByRole('dialog').waitFor();
+    await pressControl(page, t('providers.decisions.reject.action'));
+  },
+});
+
 defineScreenshots('provider-change', {
   account,
   path: findProviderPath('Kiran'),
-  variants: ['tall'],
+  variants: ['tall', 'small', 'hindi'],
 });
 
 defineScreenshots('provider-revoke', {
   account,
   path: findProviderPath('Sunline'),
   arrange: (page, t) => pressControl(page, t('providers.decisions.revoke.action')),
-  variants: ['small'],
+  variants: ['small', 'hindi'],
 });
 
 defineScreenshots('provider-not-found', { account, path: `/providers/${UNKNOWN_ID}` });

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { createAccount, createVerifiedProvider } from '../support/api';
 import { chooseFile, fillField, pressControl } from '../support/app';
+import { addPhoto } from '../support/reportSteps';
+import { refuseRequest, reloadWithoutCache } from '../support/responses';
 import { DATA_VARIANTS, defineScreenshots, FORM_VARIANTS } from '../support/screenshots';
 
 const account = 'provider@example.com';
@@ -37,6 +39,7 @@ defineScreenshots('jobs', { account, variants: DATA_VARIANTS });
 defineScreenshots('jobs-completed', {
   account,
   arrange: (page, t) => pressControl(page, t('jobs.periods.completed.label'), 'radio'),
+  variants: ['hindi'],
 });
 
 defineScreenshots('jobs-empty', { account: ({ admin }) => createVerifiedProvider(admin) });
@@ -50,13 +53,17 @@ defineScreenshots('jobs-unsent-report', {
   },
 });
 
-defineScreenshots('jobs-not-applied', { account: createNewProvider, variants: ['small'] });
+defineScreenshots('jobs-not-applied', { account: createNewProvider, variants: ['small', 'hindi'] });
 
-defineScreenshots('jobs-pending', { account: 'pending@example.com' });
+defineScreenshots('jobs-pending', { account: 'pending@example.com', variants: ['small', 'hindi'] });
 
 defineScreenshots('jobs-rejected', { account: 'rejected@example.com', variants: ['hindi'] });
 
-defineScreenshots('application', { account, path: '/application', variants: FORM_VARIANTS });
+defineScreenshots('application', {
+  account,
+  path: '/application',
+  variants: [...DATA_VARIANTS, 'tall'],
+});
 
 defineScreenshots('application-invalid', {
   account: createNewProvider,
@@ -72,7 +79,7 @@ defineScreenshots('job', { account, path: assignedPath, variants: [...DATA_VARIA
 defineScreenshots('job-completed', {
   account,
   path: buildJobPath('completed'),
-  variants: ['tall'],
+  variants: ['tall', 'hindi'],
 });
 
 defineScreenshots('job-not-found', { account, path: `/jobs/${randomUUID()}` });
@@ -81,33 +88,59 @@ defineScreenshots('job-early-start', {
   account,
   path: assignedPath,
   arrange: (page, t) => pressControl(page, t('jobs.start.action')),
+  variants: ['hindi'],
 });
 
 defineScreenshots('job-incident', {
   account,
   path: assignedPath,
   arrange: (page, t) => pressRow(page, t('jobs.incident.title')),
-  variants: ['small'],
+  variants: FORM_VARIANTS,
 });
 
 defineScreenshots('job-decline', {
   account,
   path: assignedPath,
   arrange: (page, t) => pressRow(page, t('jobs.decline.action')),
+  variants: ['small', 'hindi'],
 });
 
 defineScreenshots('report-form', {
   account,
   path: reportPath,
   arrange: startDraft,
-  variants: [...FORM_VARIANTS, 'tall'],
+  variants: [...DATA_VARIANTS, 'tall'],
 });
 
 defineScreenshots('report-form-missing', {
   account,
   path: reportPath,
   arrange: (page, t) => pressControl(page, t('jobs.report.complete')),
+  variants: ['small', 'hindi'],
 });
+
+defineScreenshots('report-form-invalid', {
+  account,
+  path: reportPath,
+  arrange: async (page, t) => {
+    await page.getByRole('textbox').last().scrollIntoViewIfNeeded();
+    await pressControl(page, t('jobs.report.complete'));
+    await pressControl(page, t('jobs.report.backToReport'));
+  },
+});
+
+defineScreenshots('report-form-upload-refused', {
+  account,
+  path: reportPath,
+  arrange: async (page, t) => {
+    const message = 'This file is not a photo that we can read.';
+    await refuseRequest(page, '**/uploads', 422, { code: 'image_unreadable', message });
+    await addPhoto(page, t('jobs.photos.before.add'));
+    await page.getByText(message).waitFor();
+  },
+});
+
+defineScreenshots('report-form-not-found', { account, path: `/jobs/${randomUUID()}/report` });
 
 defineScreenshots('report-form-photo', {
   account,
@@ -116,6 +149,7 @@ defineScreenshots('report-form-photo', {
     await startDraft(page, t);
     await pressRow(page, t('jobs.photos.states.uploaded'));
   },
+  variants: ['small'],
 });
 
 defineScreenshots('report-form-reassigned', {
@@ -124,12 +158,8 @@ defineScreenshots('report-form-reassigned', {
   arrange: async (page, t) => {
     await startDraft(page, t);
     const json = { code: 'booking_not_found', message: 'This booking is no longer available.' };
-    await page.route(/\/bookings\/[\w-]+$/, (route) => route.fulfill({ status: 404, json }));
-    await page.evaluate(() => {
-      const keys = Object.keys(localStorage).filter((key) => key.startsWith('query-cache'));
-      keys.forEach((key) => localStorage.removeItem(key));
-      location.reload();
-    });
+    await refuseRequest(page, /\/bookings\/[\w-]+$/, 404, json);
+    await reloadWithoutCache(page);
     await page.getByRole('button', { name: t('jobs.contactSupport') }).waitFor();
   },
 });

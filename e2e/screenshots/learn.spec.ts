@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { pressControl } from '../support/app';
-import { DATA_VARIANTS, defineScreenshots, FORM_VARIANTS } from '../support/screenshots';
+import { EMPTY_PAGE, replaceResponse } from '../support/responses';
+import { DATA_VARIANTS, defineScreenshots } from '../support/screenshots';
 
 const CUSTOMER = 'customer@example.com';
 const ADMIN = 'admin@example.com';
@@ -23,24 +24,12 @@ const openPreview = (page, t) => pressControl(page, t('learn.editor.preview'));
 
 defineScreenshots('learn', { ...feed, variants: DATA_VARIANTS });
 
-defineScreenshots('learn-empty', {
-  ...feed,
-  arrange: async (page) => {
-    await page.route('**/content?*', (route) =>
-      route.fulfill({ json: { items: [], nextCursor: null } }),
-    );
-    await page.addInitScript(() =>
-      Object.keys(localStorage)
-        .filter((key) => key.startsWith('query-cache'))
-        .forEach((key) => localStorage.removeItem(key)),
-    );
-    await page.reload();
-  },
-});
+defineScreenshots('learn-empty', { ...feed, arrange: replaceResponse('/content', EMPTY_PAGE) });
 
 defineScreenshots('learn-reels', {
   ...feed,
   arrange: (page, t) => pressControl(page, t('learn.filters.reel'), 'radio'),
+  variants: ['small'],
 });
 
 defineScreenshots('learn-no-match', {
@@ -63,9 +52,18 @@ defineScreenshots('learn-article-not-found', {
   path: `/learn/articles/${randomUUID()}`,
 });
 
-defineScreenshots('learn-reel', { ...feed, arrange: openFirstReel, variants: ['small', 'hindi'] });
+defineScreenshots('learn-reel', {
+  account: CUSTOMER,
+  path: createPathBuilder('/learn/reels', 'reel'),
+  variants: ['small', 'hindi', 'loading', 'failed'],
+});
 
-defineScreenshots('learn-reel-failed', {
+defineScreenshots('learn-reel-not-found', {
+  account: CUSTOMER,
+  path: `/learn/reels/${randomUUID()}`,
+});
+
+defineScreenshots('learn-reel-playback-failed', {
   ...feed,
   arrange: async (page, t) => {
     await page.route(/content-media\/[^?]+$/, (route) => route.abort());
@@ -77,7 +75,27 @@ defineScreenshots('learn-reel-failed', {
 
 defineScreenshots('content-list', { account: ADMIN, path: '/content', variants: DATA_VARIANTS });
 
-defineScreenshots('content-editor', { ...tipEditor, variants: [...FORM_VARIANTS, 'tall'] });
+defineScreenshots('content-list-empty', {
+  account: ADMIN,
+  path: '/content',
+  arrange: replaceResponse('/admin/content', EMPTY_PAGE),
+});
+
+defineScreenshots('content-list-no-match', {
+  account: ADMIN,
+  path: '/content',
+  arrange: async (page, t) => {
+    await page.getByRole('searchbox').fill('windmill');
+    await page.getByText(t('learn.noMatch.title')).waitFor();
+  },
+});
+
+defineScreenshots('content-editor', { ...tipEditor, variants: [...DATA_VARIANTS, 'tall'] });
+
+defineScreenshots('content-editor-not-found', {
+  account: ADMIN,
+  path: `/content/edit/${randomUUID()}`,
+});
 
 defineScreenshots('content-editor-invalid', {
   account: ADMIN,
@@ -91,7 +109,11 @@ defineScreenshots('content-editor-invalid', {
 
 defineScreenshots('content-preview-article', { ...tipEditor, arrange: openPreview });
 
-defineScreenshots('content-preview-reel', { ...reelEditor, arrange: openPreview });
+defineScreenshots('content-preview-reel', {
+  ...reelEditor,
+  arrange: openPreview,
+  variants: ['small'],
+});
 
 defineScreenshots('content-delete', {
   ...reelEditor,

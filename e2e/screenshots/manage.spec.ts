@@ -1,21 +1,8 @@
 import { pressControl } from '../support/app';
+import { EMPTY_PAGE, replaceResponse } from '../support/responses';
 import { DATA_VARIANTS, defineScreenshots } from '../support/screenshots';
 
 const account = 'admin@example.com';
-const EMPTY_PAGE = { items: [], nextCursor: null };
-
-/** Reloads with one response replaced, for a state that the shared sample data cannot have. */
-function replaceResponse(path, json) {
-  return async (page) => {
-    await page.route(`**${path}*`, (route) => route.fulfill({ json }));
-    await page.addInitScript(() =>
-      Object.keys(localStorage)
-        .filter((key) => key.startsWith('query-cache'))
-        .forEach((key) => localStorage.removeItem(key)),
-    );
-    await page.reload();
-  };
-}
 
 defineScreenshots('manage', { account, path: '/manage', variants: [...DATA_VARIANTS, 'tall'] });
 
@@ -76,6 +63,15 @@ defineScreenshots('manage-business', {
   account,
   path: '/manage/business',
   variants: [...DATA_VARIANTS, 'tall'],
+});
+
+defineScreenshots('manage-business-invalid', {
+  account,
+  path: '/manage/business',
+  arrange: async (page, t) => {
+    await replaceResponse('/admin/business', { business: null })(page);
+    await pressControl(page, t('common.save'));
+  },
 });
 
 defineScreenshots('manage-slot-hours', {

@@ -21,12 +21,14 @@ defineScreenshots('notifications', {
 defineScreenshots('notifications-provider', {
   account: 'provider@example.com',
   path: '/notifications',
+  variants: ['hindi'],
 });
 
 defineScreenshots('notifications-admin-denied', {
   account: 'admin@example.com',
   path: '/notifications',
   arrange: setPermission('denied'),
+  variants: ['hindi'],
 });
 
 defineScreenshots('notifications-empty', { account: createCustomer, path: '/notifications' });
