@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/lib/theme';
 
 import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -28,7 +29,7 @@ export function FilterChip({ label, selected, onPress, trailingIcon }: FilterChi
       aria-checked={trailingIcon ? undefined : selected}
       onPress={onPress}
       hitSlop={spacing.xs}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, styles.filterChip, selected && styles.selected]}
     >
       <Text
         variant="detailStrong"
@@ -43,16 +44,19 @@ export function FilterChip({ label, selected, onPress, trailingIcon }: FilterChi
   );
 }
 
-interface FilterChipsProps<Value> {
-  options: readonly Option<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
-  /** Further chips at the end of the row. */
-  children?: ReactNode;
+/** A chip that acts at once, instead of holding a selection. */
+export function ActionChip({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
+  return (
+    <Touchable onPress={onPress} hitSlop={spacing.xs} style={[styles.chip, styles.actionChip]}>
+      <Text variant="detailStrong" color="textSecondary" style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
 }
 
 /** A row that scrolls sideways, under the screen's gutters. */
-export function FilterChips<Value>(props: FilterChipsProps<Value>): ReactNode {
+export function ChipScroller({ children }: { children: ReactNode }): ReactNode {
   return (
     <ScrollView
       horizontal
@@ -61,16 +65,51 @@ export function FilterChips<Value>(props: FilterChipsProps<Value>): ReactNode {
       style={styles.scroller}
       contentContainerStyle={styles.row}
     >
-      {props.options.map(({ value, label }) => (
-        <FilterChip
-          key={label}
-          label={label}
-          selected={value === props.value}
-          onPress={() => props.onChange(value)}
-        />
-      ))}
-      {props.children}
+      {children}
     </ScrollView>
+  );
+}
+
+interface OptionChipsProps<Value> {
+  options: readonly Option<Value>[];
+  /** Undefined before the first choice. */
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+function OptionChips<Value>(props: OptionChipsProps<Value>): ReactNode {
+  return props.options.map(({ value, label }) => (
+    <FilterChip
+      key={label}
+      label={label}
+      selected={value === props.value}
+      onPress={() => props.onChange(value)}
+    />
+  ));
+}
+
+/** Options in one scrolling row. `children` are further chips at its end. */
+export function FilterChips<Value>({
+  children,
+  ...props
+}: PropsWithChildren<OptionChipsProps<Value>>): ReactNode {
+  return (
+    <ChipScroller>
+      <OptionChips {...props} />
+      {children}
+    </ChipScroller>
+  );
+}
+
+/** Options that wrap, so that all are visible. `label` names the group for screen readers. */
+export function ChipGroup<Value>({
+  label,
+  ...props
+}: OptionChipsProps<Value> & { label: string }): ReactNode {
+  return (
+    <Row wrap gap="sm" role="radiogroup" aria-label={label}>
+      <OptionChips {...props} />
+    </Row>
   );
 }
 
@@ -80,7 +119,6 @@ const styles = StyleSheet.create({
   chip: {
     minHeight: 40,
     minWidth: sizes.touchTarget,
-    maxWidth: 240,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
@@ -90,6 +128,8 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
     backgroundColor: colors.card,
   },
+  filterChip: { maxWidth: 240 },
+  actionChip: { paddingVertical: spacing.sm },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
   label: { flexShrink: 1 },
 });

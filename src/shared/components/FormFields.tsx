@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 
 import { Field } from './Field';
-import { FilterChip } from './FilterChips';
-import { Row } from './Layout';
+import { ChipGroup } from './FilterChips';
 import { SelectField, type SelectFieldProps } from './SelectField';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -63,16 +62,12 @@ export function FormChipsField<Input extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   return (
     <Field error={fieldState.error?.message} {...props}>
-      <Row wrap gap="sm" role="radiogroup" aria-label={props.label}>
-        {options.map(({ value, label }) => (
-          <FilterChip
-            key={value}
-            label={label}
-            selected={value === field.value}
-            onPress={() => field.onChange(value)}
-          />
-        ))}
-      </Row>
+      <ChipGroup
+        label={props.label}
+        options={options}
+        value={field.value}
+        onChange={field.onChange}
+      />
     </Field>
   );
 }

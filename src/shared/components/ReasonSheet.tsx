@@ -2,8 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from './ConfirmSheet';
-import { FilterChip } from './FilterChips';
-import { Row } from './Layout';
+import { ChipGroup } from './FilterChips';
 import { TextField } from './TextField';
 
 const MAX_REASON_LENGTH = 500;
@@ -41,16 +40,12 @@ export function ReasonSheet({
   return (
     <ConfirmSheet {...sheetProps} onConfirm={submitReason}>
       {suggestions && (
-        <Row wrap gap="sm">
-          {suggestions.map((text) => (
-            <FilterChip
-              key={text}
-              label={text}
-              selected={text === reason}
-              onPress={() => setReason(text)}
-            />
-          ))}
-        </Row>
+        <ChipGroup
+          label={t('common.suggestions')}
+          options={suggestions.map((text) => ({ value: text, label: text }))}
+          value={reason}
+          onChange={setReason}
+        />
       )}
       <TextField
         multiline

@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useContext, useState, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode, type Ref } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,6 +23,11 @@ interface ScreenProps {
   /** Replaces the offline banner's default text. */
   offlineMessage?: string;
   children: ReactNode;
+}
+
+interface ScrollingScreenProps extends ScreenProps {
+  onRefresh?: () => Promise<unknown>;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** Inside a tab, the tab bar already covers the home indicator. */
@@ -55,9 +61,10 @@ function Footer({ children }: { children: ReactNode }): ReactNode {
 export function Screen({
   footer,
   onRefresh,
+  scrollRef,
   children,
   ...pageProps
-}: ScreenProps & { onRefresh?: () => Promise<unknown> }): ReactNode {
+}: ScrollingScreenProps): ReactNode {
   const bottomInset = useBottomInset();
   const refresh = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -65,6 +72,7 @@ export function Screen({
   return (
     <Page {...pageProps}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         // Lets a hardware keyboard scroll content that has no control of its own.
         tabIndex={0}
         bottomOffset={footerHeight + spacing.xxxl}

@@ -24,6 +24,7 @@ export * from './PhotoViewer';
 export * from './QueryContent';
 export * from './ReasonSheet';
 export * from './Screen';
+export * from './ScreenFallback';
 export * from './SearchField';
 export * from './SectionHeader';
 export * from './SelectField';
