@@ -60,11 +60,12 @@ async def create_site(context: UserContext, body: SiteCreate) -> Site:
     return site
 
 
-async def check_providers_cover_pincode(context: UserContext, site: Site, pincode: str) -> None:
+async def check_providers_cover_pincode(context: UserContext, site: Site) -> None:
+    is_covered = ProviderProfile.pincodes.contains([site.pincode])
     uncovered_number = await context.db.scalar(
         select(Booking.number)
         .join(ProviderProfile, ProviderProfile.user_id == Booking.provider_id)
-        .where(Booking.site_id == site.id, IS_ACTIVE, ~ProviderProfile.pincodes.contains([pincode]))
+        .where(Booking.site_id == site.id, IS_ACTIVE, ~is_covered)
         .limit(1)
     )
     if uncovered_number is not None:
@@ -74,8 +75,8 @@ async def check_providers_cover_pincode(context: UserContext, site: Site, pincod
 
 async def update_site(context: UserContext, site_id: UUID, body: SiteUpdate) -> Site:
     site = await get_site(context, site_id, lock=True)
-    if body.pincode and body.pincode != site.pincode:
-        await check_providers_cover_pincode(context, site, body.pincode)
+    previous_pincode = site.pincode
+    if body.pincode and body.pincode != previous_pincode:
         site.state = resolve_state(body.state, body.pincode)
     for name in body.model_fields_set:
         value = getattr(body, name)
@@ -88,6 +89,9 @@ async def update_site(context: UserContext, site_id: UUID, body: SiteUpdate) -> 
         .values(copy_site_fields(site))
         .returning(Booking.provider_id)
     )
+    # The update above has locked the bookings, so this check sees a concurrent assignment.
+    if site.pincode != previous_pincode:
+        await check_providers_cover_pincode(context, site)
     user_ids = [context.user_id, *filter(None, provider_ids)]
     await publish_change(context, BOOKING_TOPICS, user_ids=user_ids, to_admins=True)
     if body.cleaning_interval_days:

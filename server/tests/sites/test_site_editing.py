@@ -2,8 +2,11 @@ from uuid import uuid4
 
 import pytest
 
+from chamak.bookings.models import Booking
 from dev import scenarios
 from dev.scenarios import SITE_FIELDS
+from tests.concurrency import run_behind_row_lock
+from tests.dispatch.steps import send_admin_action
 
 
 def update_site(customer, site, **fields):
@@ -82,6 +85,18 @@ def test_pincode_change_returns_409_outside_assigned_provider_coverage(
     response = update_site(customer, site, pincode="110001")
 
     assert (response.status_code, response.json()["code"]) == (409, "pincode_not_covered")
+
+
+def test_pincode_change_during_assignment_is_refused(db, admin, customer, provider, site, booking):
+    assignment, edit = run_behind_row_lock(
+        db,
+        Booking,
+        booking["id"],
+        lambda: send_admin_action(admin, booking, "assign", providerId=provider.id),
+        lambda: update_site(customer, site, pincode="110001"),
+    )
+
+    assert (assignment.status_code, edit.status_code) == (200, 409)
 
 
 def test_unassigned_booking_follows_pincode_change(customer, site, booking):
