@@ -4,6 +4,7 @@ from datetime import date
 from decimal import Decimal
 
 from sqlalchemy import func, select
+from starlette.concurrency import run_in_threadpool
 
 from chamak.context import Context
 from chamak.core.errors import InvalidInputError
@@ -80,4 +81,4 @@ async def export_register(context: Context, first_date: date, last_date: date) -
         build_register_row(build_invoice_response(row.Invoice, row.Booking), row.Payment)
         async for row in result
     ]
-    return encode_csv(HEADER, rows)
+    return await run_in_threadpool(encode_csv, HEADER, rows)
