@@ -42,6 +42,12 @@ SERVICE_FIELDS: Json = {
     "inclusions": ["Soft-water wash of every panel"],
     "scope": "Covers panel glass and frames.",
 }
+TIP_FIELDS: Json = {
+    "type": "tip",
+    "title": "Wash early",
+    "body": "Use soft water.",
+    "isPublished": True,
+}
 
 
 @dataclass
@@ -101,6 +107,10 @@ def create_verified_provider(admin: ApiUser, email: str | None = None, **fields:
 
 def create_service(admin: ApiUser, **fields: object) -> Json:
     return dict(admin.fetch_json("POST", "/admin/services", SERVICE_FIELDS | fields))
+
+
+def create_tip(admin: ApiUser, **fields: object) -> Json:
+    return dict(admin.fetch_json("POST", "/admin/content", TIP_FIELDS | fields))
 
 
 def create_site(customer: ApiUser, **fields: object) -> Json:

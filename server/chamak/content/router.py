@@ -51,6 +51,7 @@ async def download_content_media(
 ) -> Response:
     is_preview = media.is_valid_preview(context, upload_id, expires, signature)
     upload = await media.get_media_upload(context, upload_id, allow_draft=is_preview)
+    await context.release_connection()
     storage = context.runtime.storage
     if size == "thumbnail" and not upload.is_video:
         response = Response(

@@ -34,6 +34,7 @@ async def download_upload(
     context: AsUser, upload_id: UUID, size: Literal["full", "thumbnail"] = "full"
 ) -> Response:
     upload = await service.get_readable_upload(context, upload_id)
+    await context.release_connection()
     if upload.is_video:
         return await stream_upload(context.runtime.storage, upload, range_header="")
     key = upload.thumbnail_key if size == "thumbnail" else upload.file_key

@@ -100,6 +100,20 @@ def test_upload_to_missing_storage_directory_returns_503(customer, settings):
     assert get_error(send_photo(customer)) == (503, "storage_unavailable")
 
 
+@pytest.mark.parametrize("prefix", ["/uploads", "/content-media"])
+def test_download_waits_for_storage_without_database_connection(client, admin, monkeypatch, prefix):
+    upload_id = scenarios.upload_photo(admin, "content_media")
+    scenarios.create_tip(admin, thumbnailId=upload_id)
+    runtime = client.app.state.runtime
+
+    async def report_connection_count(key):
+        return str(runtime.engine.pool.checkedout()).encode()
+
+    monkeypatch.setattr(runtime.storage, "read_file", report_connection_count)
+
+    assert admin.send_request("GET", f"{prefix}/{upload_id}?size=thumbnail").text == "0"
+
+
 def test_email_is_sent_once_after_smtp_outage(
     client, settings, adapters, server_socket, booking, set_clock
 ):
