@@ -42,6 +42,7 @@ SERVICE_FIELDS: Json = {
     "inclusions": ["Soft-water wash of every panel"],
     "scope": "Covers panel glass and frames.",
 }
+TICKET_FIELDS: Json = {"subject": "Gate is locked", "message": "Please call before you come."}
 TIP_FIELDS: Json = {
     "type": "tip",
     "title": "Wash early",
@@ -81,9 +82,19 @@ def sign_in_user(client: Client, email: str | None = None, **profile: object) ->
     return user
 
 
+def build_upload_form(purpose: str, content: bytes, content_type: str = "image/jpeg") -> Json:
+    """Return the request options of POST /uploads."""
+    return {"data": {"purpose": purpose}, "files": {"file": ("upload", content, content_type)}}
+
+
 def upload_photo(user: ApiUser, purpose: str, content: bytes | None = None) -> str:
-    files = {"file": ("image.jpg", content or create_blank_photo(), "image/jpeg")}
-    return str(user.fetch_json("POST", "/uploads", data={"purpose": purpose}, files=files)["id"])
+    form = build_upload_form(purpose, content or create_blank_photo())
+    return str(user.fetch_json("POST", "/uploads", **form)["id"])
+
+
+def upload_video(admin: ApiUser, content: bytes) -> str:
+    form = build_upload_form("content_media", content, "video/mp4")
+    return str(admin.fetch_json("POST", "/uploads", **form)["id"])
 
 
 def submit_application(provider: ApiUser, **fields: object) -> Json:
@@ -115,6 +126,15 @@ def create_tip(admin: ApiUser, **fields: object) -> Json:
 
 def create_site(customer: ApiUser, **fields: object) -> Json:
     return dict(customer.fetch_json("POST", "/sites", SITE_FIELDS | fields))
+
+
+def create_ticket(user: ApiUser, **fields: object) -> Json:
+    return dict(user.fetch_json("POST", "/tickets", TICKET_FIELDS | fields))
+
+
+def send_reply(user: ApiUser, ticket: Json, message: str = "Noted.", **fields: object) -> Json:
+    path = f"/tickets/{ticket['id']}/messages"
+    return dict(user.fetch_json("POST", path, {"message": message, **fields}))
 
 
 def build_booking_body(

@@ -4,7 +4,7 @@ from datetime import datetime
 
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import create_engine
+from sqlalchemy import create_engine, text
 from sqlalchemy.orm import Session
 
 from chamak.accounts.admins import grant_admin_role
@@ -13,7 +13,7 @@ from chamak.core.rate_limits import RateLimiter
 from chamak.core.storage import Storage
 from dev import scenarios
 from dev.app import create_dev_app, create_dev_settings
-from dev.databases import create_temporary_database
+from dev.databases import create_temporary_database, get_database_name, open_session
 from dev.fakes import FakeAdapters
 
 # 10:00 on Sunday 10 January 2027 in India.
@@ -23,14 +23,16 @@ START_TIME = "2027-01-10T04:30Z"
 @pytest.fixture(scope="session")
 def database_url():
     with create_temporary_database() as url:
+        # No test reads this database after a crash, so a commit need not wait for the disk.
+        with open_session(url) as session:
+            name = get_database_name(url)
+            session.execute(text(f"ALTER DATABASE {name} SET synchronous_commit = off"))
         yield url
 
 
 @pytest.fixture(scope="session")
 def engine(database_url):
-    engine = create_engine(
-        build_driver_url(database_url), connect_args={"options": "-c synchronous_commit=off"}
-    )
+    engine = create_engine(build_driver_url(database_url))
     yield engine
     engine.dispose()
 
@@ -115,6 +117,11 @@ def other_provider(admin):
 
 
 @pytest.fixture
+def business(admin):
+    return admin.fetch_json("PUT", "/admin/business", scenarios.BUSINESS_DETAILS)
+
+
+@pytest.fixture
 def service(admin):
     """A cleaning at 500 rupees plus 100 per kW."""
     return scenarios.create_service(admin)
@@ -146,3 +153,14 @@ def started_booking(assigned_booking, provider, set_clock):
 @pytest.fixture
 def completed_booking(started_booking, provider):
     return scenarios.complete_booking(provider, started_booking)
+
+
+@pytest.fixture
+def create_job(admin, customer, site, service, provider):
+    """Book `site` and assign the booking to `provider`."""
+
+    def create_job(date, slot="morning", service=service):
+        booking = scenarios.create_booking(customer, site, service, date, slot)
+        return scenarios.assign_booking(admin, booking, provider)
+
+    return create_job

@@ -19,11 +19,5 @@ def create_sample_content(sample: SampleAccounts) -> None:
             post["thumbnailId"] = scenarios.upload_photo(admin, "content_media", thumbnail)
         if post["type"] == "reel":
             video = (MEDIA_DIRECTORY / f"{media_name}.mp4").read_bytes()
-            post["videoId"] = upload_video(admin, video)
+            post["videoId"] = scenarios.upload_video(admin, video)
         admin.fetch_json("POST", "/admin/content", {"isPublished": True, **post})
-
-
-def upload_video(admin: scenarios.ApiUser, content: bytes) -> str:
-    files = {"file": ("reel.mp4", content, "video/mp4")}
-    upload = admin.fetch_json("POST", "/uploads", data={"purpose": "content_media"}, files=files)
-    return str(upload["id"])

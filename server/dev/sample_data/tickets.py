@@ -3,16 +3,7 @@
 from dev import scenarios
 from dev.pictures import create_roof_photo
 from dev.sample_data.accounts import SampleAccounts
-from dev.scenarios import ApiUser, Json
-
-
-def create_ticket(user: ApiUser, subject: str, message: str, **fields: object) -> Json:
-    body = {"subject": subject, "message": message, **fields}
-    return dict(user.fetch_json("POST", "/tickets", body))
-
-
-def send_reply(user: ApiUser, ticket: Json, message: str) -> None:
-    user.fetch_json("POST", f"/tickets/{ticket['id']}/messages", {"message": message})
+from dev.scenarios import ApiUser, create_ticket, send_reply
 
 
 def find_booking_id(user: ApiUser, status: str) -> str:
@@ -23,7 +14,9 @@ def create_homeowner_tickets(sample: SampleAccounts) -> None:
     customer, admin = sample.homeowner, sample.admin
     sample.set_clock(-30)
     closed = create_ticket(
-        customer, "Do I need to be at home?", "I leave for work at 8. Can my father let you in?"
+        customer,
+        subject="Do I need to be at home?",
+        message="I leave for work at 8. Can my father let you in?",
     )
     sample.set_clock(-30, 11, 20)
     send_reply(admin, closed, "Yes. Add him as the site's contact, and the provider will call him.")
@@ -34,8 +27,9 @@ def create_homeowner_tickets(sample: SampleAccounts) -> None:
     photo_id = scenarios.upload_photo(customer, "ticket_photo", create_roof_photo(is_dusty=False))
     answered = create_ticket(
         customer,
-        "Loose cable clip in my report",
-        "The report mentions a loose clip on the east row. Is it safe to keep the system on?",
+        subject="Loose cable clip in my report",
+        message="The report mentions a loose clip on the east row. "
+        "Is it safe to keep the system on?",
         bookingId=find_booking_id(customer, "completed"),
         photoIds=[photo_id],
     )
@@ -54,14 +48,16 @@ def create_sample_tickets(sample: SampleAccounts) -> None:
     sample.set_clock(-1, 16, 5)
     create_ticket(
         sample.organisation,
-        "Please move a visit",
-        "We have exams that week and the roof stairs pass the hall. Can it move to a Saturday?",
+        subject="Please move a visit",
+        message="We have exams that week and the roof stairs pass the hall. "
+        "Can it move to a Saturday?",
         bookingId=find_booking_id(sample.organisation, "requested"),
     )
     sample.set_clock(0, 8, 30)
     create_ticket(
         sample.provider,
-        "No tap on the roof",
-        "The nearest tap is on the ground floor. Could you ask the school to keep a hose ready?",
+        subject="No tap on the roof",
+        message="The nearest tap is on the ground floor. "
+        "Could you ask the school to keep a hose ready?",
         bookingId=find_booking_id(sample.provider, "in_progress"),
     )

@@ -9,26 +9,19 @@ def users_by_role(admin, customer, provider):
 
 
 @pytest.fixture
-def business(admin):
-    return admin.fetch_json("PUT", "/admin/business", scenarios.BUSINESS_DETAILS)
-
-
-@pytest.fixture
 def resource_ids(business, admin, customer, provider, site, service, completed_booking):
     """The id of one row of each kind, owned by `customer` or `provider` where it has an owner."""
-    ticket = customer.fetch_json("POST", "/tickets", {"subject": "Streaks", "message": "Row 2"})
-    tip = {"type": "tip", "title": "Dust", "body": "Wash monthly.", "isPublished": True}
     customer.fetch_json("POST", "/assistant", {"text": "How often should I clean?"})
     return {
         "booking_id": completed_booking["id"],
         "chat_message_id": customer.fetch_json("GET", "/assistant/messages")["items"][0]["id"],
-        "content_id": admin.fetch_json("POST", "/admin/content", tip)["id"],
+        "content_id": scenarios.create_tip(admin)["id"],
         "id_document_id": scenarios.upload_photo(provider, "id_document"),
         "notification_id": customer.fetch_json("GET", "/notifications")["items"][0]["id"],
         "provider_id": provider.id,
         "service_id": service["id"],
         "site_id": site["id"],
-        "ticket_id": ticket["id"],
+        "ticket_id": scenarios.create_ticket(customer)["id"],
         "upload_id": scenarios.upload_photo(customer, "ticket_photo"),
         "user_id": provider.id,
     }

@@ -6,6 +6,7 @@ from sqlalchemy import event, select
 from chamak.emails.models import QueuedEmail
 from dev.scenarios import create_booking, create_site
 from tests.concurrency import run_concurrently
+from tests.responses import get_refusal
 
 
 def build_body(service, sites):
@@ -102,7 +103,7 @@ def test_changed_quote_books_nothing(customer, body):
 
     response = send_batch(customer, body)
 
-    assert (response.status_code, response.json()["code"]) == (409, "quote_changed")
+    assert get_refusal(response) == (409, "quote_changed")
     assert list_bookings(customer) == []
 
 

@@ -10,6 +10,7 @@ from dev.scenarios import (
     create_site,
 )
 from tests.concurrency import run_concurrently
+from tests.responses import get_refusal
 
 
 @pytest.fixture
@@ -58,7 +59,7 @@ def test_create_booking_requires_scope_agreement(customer, body):
 def test_create_booking_returns_409_for_stale_total(customer, body):
     response = customer.send_request("POST", "/bookings", body | {"expectedTotal": 1000})
 
-    assert (response.status_code, response.json()["code"]) == (409, "quote_changed")
+    assert get_refusal(response) == (409, "quote_changed")
 
 
 def test_concurrent_confirms_of_one_slot_have_one_winner(customer, body):
@@ -87,7 +88,7 @@ def test_retry_with_different_body_returns_409(customer, body):
 
     response = customer.send_request("POST", "/bookings", body | {"slot": "afternoon"})
 
-    assert (response.status_code, response.json()["code"]) == (409, "id_reused")
+    assert get_refusal(response) == (409, "id_reused")
 
 
 def test_price_change_leaves_confirmed_quote_unchanged(admin, customer, service, booking):

@@ -1,19 +1,15 @@
+from functools import partial
+
 import pytest
 
-from dev.sample_data.learn import MEDIA_DIRECTORY, upload_video
-
-TIP_FIELDS = {"type": "tip", "title": "Wash early", "body": "Use soft water.", "isPublished": True}
-
-
-@pytest.fixture
-def tip_fields():
-    return dict(TIP_FIELDS)
+from dev.sample_data.learn import MEDIA_DIRECTORY
+from dev.scenarios import create_tip, upload_video
 
 
 @pytest.fixture
 def create_post(admin):
     """Create a published tip, unless `fields` say otherwise."""
-    return lambda **fields: admin.fetch_json("POST", "/admin/content", TIP_FIELDS | fields)
+    return partial(create_tip, admin)
 
 
 @pytest.fixture(scope="session")

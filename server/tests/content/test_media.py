@@ -10,7 +10,7 @@ from chamak.uploads.streaming import parse_range_header
 from chamak.uploads.videos import is_mp4_video
 from dev import scenarios
 from dev.pictures import create_roof_photo
-from dev.sample_data.learn import upload_video
+from tests.uploads.steps import send_upload
 
 
 def build_box(box_type, payload=b""):
@@ -21,8 +21,7 @@ MP4_HEADER = build_box(b"ftyp", b"isom") + build_box(b"moov")
 
 
 def send_video(user, content, purpose="content_media"):
-    files = {"file": ("reel.mp4", content, "video/mp4")}
-    return user.send_request("POST", "/uploads", data={"purpose": purpose}, files=files)
+    return send_upload(user, content, purpose, "video/mp4")
 
 
 def fetch_preview_url(admin, upload_id):
@@ -96,7 +95,7 @@ def test_preview_url_expires_after_15_minutes(client, admin, video_id, set_clock
 
 
 def test_preview_signature_covers_one_upload(client, admin, video_id, video):
-    url = fetch_preview_url(admin, video_id).replace(video_id, upload_video(admin, video))
+    url = fetch_preview_url(admin, video_id).replace(video_id, scenarios.upload_video(admin, video))
 
     assert client.get(url).status_code == 404
 

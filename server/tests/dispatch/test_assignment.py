@@ -15,6 +15,7 @@ from tests.dispatch.steps import (
     revoke_provider,
     send_admin_action,
 )
+from tests.responses import get_refusal
 
 SUNLINE_FIRST = ["Sunline Services", "Brightroof Care"]
 
@@ -85,7 +86,7 @@ def test_assign_refuses_provider_outside_pincode(admin, booking):
 
     response = send_admin_action(admin, booking, "assign", providerId=provider.id)
 
-    assert (response.status_code, response.json()["code"]) == (409, "provider_not_eligible")
+    assert get_refusal(response) == (409, "provider_not_eligible")
 
 
 def test_assign_refuses_past_date(admin, provider, booking, set_clock):
@@ -93,7 +94,7 @@ def test_assign_refuses_past_date(admin, provider, booking, set_clock):
 
     response = send_admin_action(admin, booking, "assign", providerId=provider.id)
 
-    assert (response.status_code, response.json()["code"]) == (409, "booking_date_passed")
+    assert get_refusal(response) == (409, "booking_date_passed")
 
 
 def test_assign_without_expectation_replaces_provider(admin, other_provider, assigned_booking):

@@ -10,6 +10,7 @@ from tests.dispatch.steps import (
     revoke_provider,
     send_admin_action,
 )
+from tests.responses import get_refusal
 
 
 def list_escalations(admin):
@@ -179,4 +180,4 @@ def test_second_resolution_returns_409(admin, provider, assigned_booking):
 
     response = resolve_escalations(admin, assigned_booking)
 
-    assert (response.status_code, response.json()["code"]) == (409, "escalation_already_cleared")
+    assert get_refusal(response) == (409, "escalation_already_cleared")

@@ -1,15 +1,10 @@
 from io import BytesIO
 
-import pytest
 from pypdf import PdfReader
 
 from chamak.documents.layout import list_script_fonts
 from dev import scenarios
-
-
-@pytest.fixture
-def business(admin):
-    admin.fetch_json("PUT", "/admin/business", scenarios.BUSINESS_DETAILS)
+from tests.responses import get_refusal
 
 
 def read_pdf(user, booking, name):
@@ -38,7 +33,7 @@ def test_invoice_pdf_has_every_mandatory_field(business, customer, completed_boo
 def test_pending_invoice_has_no_pdf(customer, completed_booking):
     response = customer.send_request("GET", f"/bookings/{completed_booking['id']}/invoice.pdf")
 
-    assert (response.status_code, response.json()["code"]) == (409, "invoice_pending")
+    assert get_refusal(response) == (409, "invoice_pending")
 
 
 def test_report_pdf_keeps_markup_in_notes_as_text(customer, provider, started_booking):

@@ -8,7 +8,8 @@ from sqlalchemy import func, select, text
 
 from chamak.uploads.models import Upload
 from dev import scenarios
-from tests.faults.steps import get_error, send_photo
+from tests.responses import get_refusal
+from tests.uploads.steps import send_upload
 
 DISK_FULL = OSError(errno.ENOSPC, "No space left on device")
 
@@ -40,11 +41,11 @@ def free_database_disk(db, started_booking):
 
 
 def test_upload_to_full_disk_returns_503(customer, full_storage_disk):
-    assert get_error(send_photo(customer)) == (503, "storage_unavailable")
+    assert get_refusal(send_upload(customer)) == (503, "storage_unavailable")
 
 
 def test_upload_to_full_disk_leaves_no_row_or_file(customer, db, settings, full_storage_disk):
-    send_photo(customer)
+    send_upload(customer)
 
     assert db.scalar(select(func.count(Upload.id))) == 0
     assert list(Path(settings.storage_url).iterdir()) == []
@@ -54,9 +55,9 @@ def test_upload_with_full_temporary_directory_returns_503(customer, monkeypatch)
     monkeypatch.setattr("tempfile.TemporaryFile", Mock(side_effect=DISK_FULL))
 
     # Starlette moves a file of more than 1 MB from memory to the temporary directory.
-    response = send_photo(customer, bytes(2 * 1024 * 1024))
+    response = send_upload(customer, bytes(2 * 1024 * 1024))
 
-    assert get_error(response) == (503, "storage_unavailable")
+    assert get_refusal(response) == (503, "storage_unavailable")
 
 
 def test_report_refused_by_full_database_disk_can_be_resent(
@@ -68,5 +69,5 @@ def test_report_refused_by_full_database_disk_can_be_resent(
 
     free_database_disk()
 
-    assert get_error(refusal) == (503, "database_unavailable")
+    assert get_refusal(refusal) == (503, "database_unavailable")
     assert provider.fetch_json("POST", path, body)["status"] == "completed"

@@ -12,7 +12,8 @@ from chamak.core.storage import S3_CLIENT_CONFIG, Storage
 from chamak.emails.jobs import send_queued_emails
 from chamak.emails.mailer import SmtpMailer
 from dev import scenarios
-from tests.faults.steps import get_error, send_photo
+from tests.responses import get_refusal
+from tests.uploads.steps import send_upload
 
 
 @pytest.fixture
@@ -58,7 +59,7 @@ def count_connections(server_socket):
 def test_upload_to_unreachable_s3_returns_503(customer, use_unreachable_s3):
     use_unreachable_s3()
 
-    assert get_error(send_photo(customer)) == (503, "storage_unavailable")
+    assert get_refusal(send_upload(customer)) == (503, "storage_unavailable")
 
 
 def test_download_from_unreachable_s3_returns_503(customer, use_unreachable_s3):
@@ -67,7 +68,7 @@ def test_download_from_unreachable_s3_returns_503(customer, use_unreachable_s3):
 
     response = customer.send_request("GET", f"/uploads/{upload_id}")
 
-    assert get_error(response) == (503, "storage_unavailable")
+    assert get_refusal(response) == (503, "storage_unavailable")
 
 
 def test_download_from_unresponsive_s3_returns_503_after_two_attempts(
@@ -80,7 +81,7 @@ def test_download_from_unresponsive_s3_returns_503_after_two_attempts(
 
     response = customer.send_request("GET", f"/uploads/{upload_id}")
 
-    assert get_error(response) == (503, "storage_unavailable")
+    assert get_refusal(response) == (503, "storage_unavailable")
     assert count_connections(server_socket) == 2
 
 
@@ -91,13 +92,13 @@ def test_upload_to_unresponsive_s3_returns_503(
     server_socket.listen()
     use_unreachable_s3()
 
-    assert get_error(send_photo(customer)) == (503, "storage_unavailable")
+    assert get_refusal(send_upload(customer)) == (503, "storage_unavailable")
 
 
 def test_upload_to_missing_storage_directory_returns_503(customer, settings):
     Path(settings.storage_url).rmdir()
 
-    assert get_error(send_photo(customer)) == (503, "storage_unavailable")
+    assert get_refusal(send_upload(customer)) == (503, "storage_unavailable")
 
 
 @pytest.mark.parametrize("prefix", ["/uploads", "/content-media"])

@@ -10,11 +10,6 @@ from tests.concurrency import run_concurrently
 
 
 @pytest.fixture
-def business(admin):
-    admin.fetch_json("PUT", "/admin/business", scenarios.BUSINESS_DETAILS)
-
-
-@pytest.fixture
 def assign_job(admin, customer, provider, service):
     def assign_job(date="2027-01-20", service=service, **site_fields):
         site = scenarios.create_site(customer, **site_fields)

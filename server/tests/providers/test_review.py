@@ -3,6 +3,7 @@ import pytest
 from dev.scenarios import create_verified_provider, sign_in_user, submit_application
 from tests.concurrency import run_concurrently
 from tests.dispatch.steps import delete_account, revoke_provider
+from tests.responses import get_refusal
 
 
 @pytest.fixture
@@ -32,7 +33,7 @@ def test_approval_verifies_applicant(admin, applicant):
 def test_rejection_without_note_returns_422(admin, applicant):
     response = send_decision(admin, applicant, "reject", note=" ")
 
-    assert (response.status_code, response.json()["code"]) == (422, "review_note_required")
+    assert get_refusal(response) == (422, "review_note_required")
 
 
 def test_applicant_reads_rejection_note(admin, applicant):
@@ -82,7 +83,7 @@ def test_declined_change_leaves_provider_verified_under_old_name(admin, provider
 def test_declining_without_pending_change_returns_409(admin, provider):
     response = send_decision(admin, provider, "decline-changes", note="Name differs")
 
-    assert (response.status_code, response.json()["code"]) == (409, "provider_has_no_changes")
+    assert get_refusal(response) == (409, "provider_has_no_changes")
 
 
 def test_approval_of_replaced_document_returns_409(admin, applicant):
@@ -91,7 +92,7 @@ def test_approval_of_replaced_document_returns_409(admin, applicant):
 
     response = send_decision(admin, applicant, "approve", expected=reviewed_profile)
 
-    assert (response.status_code, response.json()["code"]) == (409, "provider_review_outdated")
+    assert get_refusal(response) == (409, "provider_review_outdated")
 
 
 def test_concurrent_decisions_have_one_winner(admin, applicant):
