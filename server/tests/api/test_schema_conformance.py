@@ -1,6 +1,6 @@
 """Schemathesis generates valid and invalid requests from the OpenAPI file."""
 
-from functools import cache
+from functools import cache, partial
 
 import hypothesis
 import pytest
@@ -15,8 +15,10 @@ from schemathesis.specs.openapi.checks import (
     status_code_conformance,
 )
 
+from chamak.accounts.admins import grant_admin_role
 from tests.api.openapi_inputs import OPENAPI_PATH
 from tests.api.route_table import CALLERS_BY_ROUTE
+from tests.api.valid_inputs import VALUES_BY_NAME, ValidInputs
 
 # For a deeper search, change the seed and raise the counts.
 SEED = 1
@@ -58,22 +60,45 @@ def generate_cases(operation, mode):
     return cases
 
 
-def insert_existing_ids(case, resource_ids):
-    """Replace generated ids, which would all end at a 404."""
-    for values in (case.path_parameters, case.body):
-        if isinstance(values, dict):
-            for name in values:
-                values[name] = resource_ids.get(to_snake(name), values[name])
+def replace_values(generated, known_values):
+    """Replace what is known by name. `known_values` names a field in either letter case."""
+    return {
+        name: known_values.get(name, known_values.get(to_snake(name), value))
+        for name, value in (generated or {}).items()
+    }
 
 
-def build_cases(operation, resource_ids):
-    cases = generate_cases(operation, GenerationMode.POSITIVE)
+def insert_path_values(case, values):
+    return case.operation.Case(
+        path_parameters=replace_values(case.path_parameters, values),
+        headers=case.headers,
+        query=case.query,
+        body=case.body,
+        media_type=case.media_type,
+    )
+
+
+def insert_valid_values(case, shared_values, route_values):
+    """`shared_values` only replace generated values; `route_values` are also added if absent."""
+    case = insert_path_values(case, shared_values | route_values)
+    fields = {name: route_values[name] for name in route_values.keys() - case.path_parameters}
+    if isinstance(case.body, dict):
+        case.body = replace_values(case.body, shared_values) | fields
+    else:
+        case.query = replace_values(case.query, shared_values) | fields
+    return case
+
+
+def iterate_cases(operation, shared_values, create_route_values):
+    positive_cases = generate_cases(operation, GenerationMode.POSITIVE)
+    # As generated, a case reaches the refusal of an unknown id or of an unusable value.
+    yield positive_cases[-1]
+    for case in positive_cases:
+        route_values = create_route_values()
+        yield insert_valid_values(case, shared_values, route_values)
     if operation.body or operation.query:
-        cases = cases + generate_cases(operation, GenerationMode.NEGATIVE)
-    # The first case keeps its generated ids.
-    for case in cases[1:]:
-        insert_existing_ids(case, resource_ids)
-    return cases
+        for case in generate_cases(operation, GenerationMode.NEGATIVE):
+            yield insert_path_values(case, shared_values | route_values)
 
 
 def send_case(user, case):
@@ -85,14 +110,28 @@ def send_case(user, case):
 
 @pytest.mark.parametrize("role", ["customer", "provider", "admin"])
 def test_responses_conform_to_schema(
-    operations_by_route, users_by_role, resource_ids, role, subtests
+    operations_by_route, users_by_role, service, resource_ids, db, role, subtests
 ):
     user = users_by_role[role]
+    inputs = ValidInputs(**users_by_role, service=service)
+    # The last admin could not delete their account.
+    grant_admin_role(db, "second@example.com")
+    db.commit()
 
     def check_route(route):
+        create_values = partial(inputs.create_values, route, user)
+        cases = iterate_cases(
+            operations_by_route[route], VALUES_BY_NAME | resource_ids, create_values
+        )
         with subtests.test(route):
-            for case in build_cases(operations_by_route[route], resource_ids):
-                case.validate_response(send_case(user, case), checks=CHECKS)
+            responses = []
+            for case in cases:
+                responses.append(send_case(user, case))
+                case.validate_response(responses[-1], checks=CHECKS)
+            assert any(response.is_success for response in responses), (
+                f"Every case was refused; add the missing values to valid_inputs.py: "
+                f"{[response.text for response in responses]}"
+            )
 
     for route in operations_by_route:
         if role in CALLERS_BY_ROUTE[route] and route not in FINAL_ROUTES:
