@@ -1,6 +1,7 @@
 """The `chamak` command."""
 
 import asyncio
+import gc
 import json
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -28,6 +29,8 @@ MAX_SOCKET_MESSAGE_BYTES = 4096
 # A worker answers no health check during its imports. On a busy host they exceed uvicorn's
 # default of 5 s, and every new worker would be killed.
 WORKER_HEALTH_CHECK_TIMEOUT_SECONDS = 60
+# The default is so low that the objects of running requests trigger and survive every collection.
+ALLOCATIONS_PER_COLLECTION = 20_000
 
 SettingsType = TypeVar("SettingsType", bound=DatabaseSettings)
 
@@ -74,9 +77,18 @@ def check_dependencies(settings: Settings) -> None:
         raise SystemExit(f"Cannot use the storage at STORAGE_URL: {error.__cause__}") from None
 
 
+def tune_garbage_collector() -> None:
+    """Exempt the imported modules from collection, because scanning them pauses all requests."""
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(ALLOCATIONS_PER_COLLECTION)
+
+
 def create_production_app() -> FastAPI:
     settings = load_settings(Settings)
-    return create_app(settings, create_production_adapters(settings))
+    app = create_app(settings, create_production_adapters(settings))
+    tune_garbage_collector()
+    return app
 
 
 @cli.command("serve")
