@@ -1,3 +1,5 @@
+from time import monotonic
+
 import pytest
 
 from dev.fakes import DEV_TOKEN_PREFIX
@@ -68,6 +70,12 @@ class TestWriteRate:
             "code": "rate_limit_reached",
             "message": "बहुत जल्दी-जल्दी कोशिश हुई है। एक मिनट रुककर फिर कोशिश करें।",
         }
+
+    def test_write_succeeds_a_minute_later(self, customer, monkeypatch):
+        later = monotonic() + 60
+        monkeypatch.setattr("chamak.core.rate_limits.monotonic", lambda: later)
+
+        assert rename_user(customer).status_code == 200
 
     def test_read_succeeds(self, customer):
         assert customer.send_request("GET", "/me").status_code == 200
