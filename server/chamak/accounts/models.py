@@ -4,7 +4,7 @@ from enum import StrEnum
 from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from chamak.core.database import Base, PrimaryKey
+from chamak.core.database import Base, PrimaryKey, build_trigram_index
 from chamak.core.messages import Language
 
 
@@ -22,6 +22,7 @@ class User(Base):
             "id",
             postgresql_where=text("role = 'provider' AND deletion_requested_at IS NULL"),
         ),
+        build_trigram_index("name", "org_name", "phone", name="ix_users_search"),
         Index("ix_users_admins", "id", postgresql_where=text("role = 'admin'")),
         Index(
             "ix_users_awaiting_purge",

@@ -3,6 +3,7 @@
 from sqlalchemy import ColumnElement, SQLColumnExpression, or_
 
 from chamak.accounts.models import User
+from chamak.core.database import escape_like
 from chamak.core.fields import normalize_numeric_text
 
 PHONE_LENGTH = 10
@@ -18,12 +19,12 @@ def extract_digits(search: str) -> str | None:
 
 def build_text_match(column: SQLColumnExpression[str | None], search: str) -> ColumnElement[bool]:
     """A trigram index can find text shorter than TRIGRAM_LENGTH only at the start of a value."""
-    escaped = search.replace("\\", "\\\\").replace("%", "\\%").replace("_", "\\_")
+    escaped = escape_like(search)
     return column.ilike(f"%{escaped}%" if len(search) >= TRIGRAM_LENGTH else f"{escaped}%")
 
 
-def build_user_match(search: str) -> ColumnElement[bool]:
+def build_user_match(search: str, user: type[User] = User) -> ColumnElement[bool]:
     """Match part of a phone number, ignoring a country prefix, or part of a name."""
     if digits := extract_digits(search):
-        return build_text_match(User.phone, digits[-PHONE_LENGTH:])
-    return or_(build_text_match(User.name, search), build_text_match(User.org_name, search))
+        return build_text_match(user.phone, digits[-PHONE_LENGTH:])
+    return or_(build_text_match(user.name, search), build_text_match(user.org_name, search))

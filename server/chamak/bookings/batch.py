@@ -13,7 +13,8 @@ from chamak.bookings.batch_schemas import (
     BatchRefusal,
     BatchResult,
 )
-from chamak.bookings.creation import build_booking_row, insert_bookings
+from chamak.bookings.creation import build_booking_row
+from chamak.bookings.insertion import insert_bookings
 from chamak.bookings.models import Booking
 from chamak.bookings.schemas import BookingCreate
 from chamak.catalogue.pricing import calculate_quote

@@ -1,40 +1,28 @@
 """Confirms new bookings. A batch uses the same two steps as a single booking."""
 
-from collections.abc import Sequence
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import bindparam, select
 
 from chamak.bookings.calendar import check_date_is_bookable
-from chamak.bookings.models import (
-    NOT_CANCELLED_CONDITION,
-    Booking,
-    BookingEventType,
-    BookingStatus,
-)
+from chamak.bookings.insertion import insert_bookings
+from chamak.bookings.models import Booking, BookingStatus
 from chamak.bookings.schemas import BookingCreate
 from chamak.bookings.snapshots import copy_service_fields, copy_site_fields
-from chamak.bookings.transitions import record_event
 from chamak.catalogue.models import Service
 from chamak.catalogue.pricing import calculate_quote
-from chamak.catalogue.service import get_active_service
 from chamak.context import UserContext
-from chamak.core.errors import ConflictError, InvalidInputError
+from chamak.core.errors import ConflictError, DomainError, InvalidInputError, NotFoundError
 from chamak.core.idempotency import compute_request_digest, find_retried_id
-from chamak.notifications.booking_events import announce_booking_batch
+from chamak.sites.listing import IS_OWN_SITE
 from chamak.sites.models import Site
-from chamak.sites.service import get_site
 
-INSERT_INTO_FREE_SLOTS = (
-    insert(Booking)
-    .on_conflict_do_nothing(
-        index_elements=[Booking.site_id, Booking.date, Booking.slot],
-        index_where=NOT_CANCELLED_CONDITION,
-    )
-    .returning(Booking)
-    # By default, rows that have None in different columns go into separate statements.
-    .execution_options(render_nulls=True)
+LOCK_SITE_WITH_SERVICE = (
+    select(Site, Service)
+    .outerjoin(Service, (Service.id == bindparam("service_id")) & Service.active)
+    .where(IS_OWN_SITE, Site.id == bindparam("site_id"))
+    .with_for_update(key_share=True, of=Site)
 )
 
 
@@ -52,7 +40,7 @@ def build_booking_row(
         **copy_site_fields(site),
         **copy_service_fields(service),
         "id": body.id or uuid4(),
-        "request_digest": compute_request_digest(context.user_id, body),
+        "request_digest": rf"\x{compute_request_digest(context.user_id, body).hex()}",
         "customer_id": context.user_id,
         "site_id": site.id,
         "service_id": service.id,
@@ -69,22 +57,25 @@ def build_booking_row(
     }
 
 
-async def insert_bookings(context: UserContext, rows: list[dict[str, Any]]) -> Sequence[Booking]:
-    """Insert the `rows` whose slot is free, and announce them together."""
-    bookings = (await context.db.scalars(INSERT_INTO_FREE_SLOTS, rows)).all()
-    for booking in bookings:
-        await record_event(context, booking, BookingEventType.REQUESTED, announce=False)
-    if bookings:
-        await announce_booking_batch(context, bookings)
-    return bookings
-
-
-async def create_booking(context: UserContext, body: BookingCreate) -> UUID:
-    if retried_id := await find_retried_id(context.db, Booking, context.user_id, body):
-        return retried_id
-    site = await get_site(context, body.site_id, lock=True)
-    service = await get_active_service(context, body.service_id)
+async def book_free_slot(context: UserContext, body: BookingCreate) -> UUID:
+    parameters = context.parameters | {"site_id": body.site_id, "service_id": body.service_id}
+    row = (await context.db.execute(LOCK_SITE_WITH_SERVICE, parameters)).first()
+    if row is None:
+        raise NotFoundError("site_not_found")
+    site, service = row
+    if service is None:
+        raise ConflictError("service_unavailable", field="serviceId")
     bookings = await insert_bookings(context, [build_booking_row(context, body, site, service)])
     if not bookings:
         raise ConflictError("slot_taken", field="slot")
     return bookings[0].id
+
+
+async def create_booking(context: UserContext, body: BookingCreate) -> UUID:
+    """A retry is always refused, if only because its id exists, so only a refusal looks for one."""
+    try:
+        return await book_free_slot(context, body)
+    except DomainError:
+        if retried_id := await find_retried_id(context.db, Booking, context.user_id, body):
+            return retried_id
+        raise

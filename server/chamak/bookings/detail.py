@@ -1,8 +1,10 @@
 """Reads one booking with everything that the caller's role may see."""
 
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, case, select
+from sqlalchemy import bindparam, case, func, literal_column, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from chamak.accounts.models import Role
 from chamak.bookings.calendar import get_change_deadline
@@ -18,7 +20,7 @@ from chamak.bookings.listing import (
 from chamak.bookings.models import ACTIVE_STATUSES, Booking, BookingEvent, BookingEventType
 from chamak.bookings.queries import build_role_condition
 from chamak.bookings.schemas import BookingDetail, BookingEventResponse, SiteAccess
-from chamak.context import UserContext
+from chamak.context import USER_ID, UserContext
 from chamak.core.errors import NotFoundError
 from chamak.core.messages import select_translation
 from chamak.jobs.incident_reasons import translate_incident_reason
@@ -26,9 +28,26 @@ from chamak.reports.models import Rating, Report
 from chamak.reports.schemas import ChecklistAnswer, ReportResponse
 from chamak.sites.models import Site
 
+# In PostgreSQL, the name of a table stands for its whole row.
+SELECT_EVENTS = select(
+    func.json_agg(aggregate_order_by(literal_column("booking_events"), BookingEvent.id))
+).where(BookingEvent.booking_id == Booking.id)
+
 SELECT_DETAIL = (
     SELECT_SUMMARIES_WITH_ACCESS.add_columns(
-        Booking,
+        Booking.customer_id,
+        Booking.base_price,
+        Booking.per_kw_price,
+        Booking.billed_kw,
+        Booking.inclusions,
+        Booking.inclusions_hi,
+        Booking.scope,
+        Booking.scope_hi,
+        Booking.scope_accepted,
+        Booking.checklist,
+        Booking.checklist_hi,
+        Booking.cancel_reason,
+        Booking.created_at,
         Report,
         Rating,
         Site.panel_count,
@@ -36,22 +55,20 @@ SELECT_DETAIL = (
         case((IS_CUSTOMER_VISIBLE, Customer.name)).label("customer_name"),
         case((IS_CUSTOMER_VISIBLE, Customer.phone)).label("customer_phone"),
         case((IS_PROVIDER_VISIBLE, Provider.phone)).label("provider_phone"),
+        SELECT_EVENTS.label("events"),
     )
     .outerjoin(Report, Report.booking_id == Booking.id)
     .outerjoin(Rating, Rating.booking_id == Booking.id)
     .where(Booking.id == bindparam("booking_id"))
 )
 SELECT_DETAIL_BY_ROLE = {
-    role: SELECT_DETAIL.where(build_role_condition(role, bindparam("user_id"))) for role in Role
+    role: SELECT_DETAIL.where(build_role_condition(role, USER_ID)) for role in Role
 }
-SELECT_EVENTS = (
-    select(BookingEvent)
-    .where(BookingEvent.booking_id == bindparam("booking_id"))
-    .order_by(BookingEvent.id)
-)
 
 
-def get_visible_reason(context: UserContext, event: BookingEvent) -> str | None:
+def get_visible_reason(
+    context: UserContext, event: BookingEvent | BookingEventResponse
+) -> str | None:
     if event.type is BookingEventType.INCIDENT and event.reason:
         return translate_incident_reason(event.reason, context.language)
     # Other reasons are notes between one party and the operator.
@@ -59,15 +76,11 @@ def get_visible_reason(context: UserContext, event: BookingEvent) -> str | None:
     return event.reason if is_visible else None
 
 
-async def list_events(context: UserContext, booking_id: UUID) -> list[BookingEventResponse]:
+def build_events(context: UserContext, rows: list[dict[str, Any]]) -> list[BookingEventResponse]:
+    events = [BookingEventResponse.model_validate(row) for row in rows]
     return [
-        BookingEventResponse(
-            type=event.type,
-            actor_role=event.actor_role,
-            reason=get_visible_reason(context, event),
-            created_at=event.created_at,
-        )
-        for event in await context.db.scalars(SELECT_EVENTS, {"booking_id": booking_id})
+        event.model_copy(update={"reason": get_visible_reason(context, event)})
+        for event in events
         if context.role is Role.ADMIN or event.type is not BookingEventType.ESCALATION_RESOLVED
     ]
 
@@ -91,30 +104,22 @@ async def get_booking_detail(context: UserContext, booking_id: UUID) -> BookingD
     row = (await context.db.execute(SELECT_DETAIL_BY_ROLE[context.role], parameters)).first()
     if row is None:
         raise NotFoundError("booking_not_found")
-    booking: Booking = row.Booking
     language = context.language
-    checklist_items = select_translation(language, booking.checklist, booking.checklist_hi)
-    has_site_access = is_site_access_visible(context, booking.status)
-    has_provider_phone = context.role is not Role.CUSTOMER or booking.status in ACTIVE_STATUSES
+    checklist_items = select_translation(language, row.checklist, row.checklist_hi)
+    has_site_access = is_site_access_visible(context, row.status)
+    has_provider_phone = context.role is not Role.CUSTOMER or row.status in ACTIVE_STATUSES
     return BookingDetail.model_validate(
         build_summary_fields(context, row)
         | {
-            "customer_id": booking.customer_id,
             "customer_name": row.customer_name if has_site_access else None,
             "customer_phone": row.customer_phone if context.role is not Role.PROVIDER else None,
             "provider_phone": row.provider_phone if has_provider_phone else None,
             "site_access": SiteAccess.model_validate(row) if has_site_access else None,
-            "base_price": booking.base_price,
-            "per_kw_price": booking.per_kw_price,
-            "billed_kw": booking.billed_kw,
-            "inclusions": select_translation(language, booking.inclusions, booking.inclusions_hi),
-            "scope": select_translation(language, booking.scope, booking.scope_hi),
-            "scope_accepted": booking.scope_accepted,
+            "inclusions": select_translation(language, row.inclusions, row.inclusions_hi),
+            "scope": select_translation(language, row.scope, row.scope_hi),
             "checklist_items": checklist_items,
-            "change_deadline": get_change_deadline(booking.date, context.today),
-            "cancel_reason": booking.cancel_reason,
-            "created_at": booking.created_at,
-            "events": await list_events(context, booking_id),
+            "change_deadline": get_change_deadline(row.date, context.today),
+            "events": build_events(context, row.events),
             "report": row.Report and build_report_response(row.Report, checklist_items),
             "rating": row.Rating,
         }

@@ -1,5 +1,6 @@
 """Reads bookings as list rows."""
 
+from datetime import date
 from functools import cache
 from typing import Any
 
@@ -19,7 +20,7 @@ from chamak.bookings.queries import build_role_condition
 from chamak.bookings.references import encode_reference
 from chamak.bookings.schemas import BookingListItem, BookingQuery, SiteAccess
 from chamak.bookings.transitions import TRANSITIONS
-from chamak.context import UserContext
+from chamak.context import USER_ID, UserContext
 from chamak.core.messages import select_translation
 from chamak.core.pagination import Page, Paginator
 from chamak.providers.models import ProviderProfile, ProviderStatus
@@ -79,11 +80,11 @@ SELECT_SUMMARIES_WITH_ACCESS = (
 )
 
 
-def is_cancellable(context: UserContext, row: BookingRow) -> bool:
-    if row.status not in TRANSITIONS[BookingEventType.CANCELLED].sources:
+def is_cancellable(context: UserContext, status: BookingStatus, visit_date: date) -> bool:
+    if status not in TRANSITIONS[BookingEventType.CANCELLED].sources:
         return False
     if context.role is Role.CUSTOMER:
-        return get_change_deadline(row.date, context.today) is not None
+        return get_change_deadline(visit_date, context.today) is not None
     return context.role is Role.ADMIN
 
 
@@ -96,7 +97,7 @@ def build_summary_fields(context: UserContext, row: BookingRow) -> dict[str, Any
     return row._asdict() | {
         "reference": encode_reference(row.number),
         "service_name": select_translation(context.language, row.service_name, row.service_name_hi),
-        "can_cancel": is_cancellable(context, row),
+        "can_cancel": is_cancellable(context, row.status, row.date),
     }
 
 
@@ -113,7 +114,7 @@ def get_paginator(
 ) -> Paginator:
     """Upcoming bookings are sorted by ascending date, and all others by descending date."""
     statement = SELECT_SUMMARIES_WITH_ACCESS if role is Role.PROVIDER else SELECT_SUMMARIES
-    conditions = [build_role_condition(role, bindparam("user_id"))]
+    conditions = [build_role_condition(role, USER_ID)]
     if period:
         conditions.append(IS_ACTIVE if period == "upcoming" else ~IS_ACTIVE)
     if status:

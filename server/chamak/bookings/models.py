@@ -108,6 +108,7 @@ class Booking(ClientCreated, ServiceTerms, Base):
     created_at: Mapped[dt.datetime]
 
     # Maintained by `apply_transition`, and read by the admin's queue.
+    assigned_at: Mapped[dt.datetime | None]
     started_at: Mapped[dt.datetime | None]
     provider_opened_at: Mapped[dt.datetime | None]
     has_open_incident: Mapped[bool] = mapped_column(server_default=text("false"))

@@ -59,14 +59,8 @@ def check_transition(booking: Booking, event_type: BookingEventType) -> None:
 
 
 async def record_event(
-    context: UserContext,
-    booking: Booking,
-    event_type: BookingEventType,
-    reason: str | None = None,
-    *,
-    announce: bool = True,
+    context: UserContext, booking: Booking, event_type: BookingEventType, reason: str | None
 ) -> None:
-    """A batch passes `announce=False`, and calls `announce_booking_batch` once."""
     context.db.add(
         BookingEvent(
             booking_id=booking.id,
@@ -78,8 +72,7 @@ async def record_event(
             created_at=context.now,
         )
     )
-    if announce:
-        await announce_booking_event(context, booking, event_type)
+    await announce_booking_event(context, booking, event_type)
 
 
 def update_queue_fields(booking: Booking, event_type: BookingEventType, now: datetime) -> None:
@@ -89,6 +82,8 @@ def update_queue_fields(booking: Booking, event_type: BookingEventType, now: dat
     elif event_type is not BookingEventType.ESCALATION_RESOLVED:
         booking.has_open_incident = False
         booking.resolved_escalations = []
+    if event_type is BookingEventType.ASSIGNED:
+        booking.assigned_at = now
     if event_type is BookingEventType.STARTED:
         booking.started_at = now
     if event_type in (BookingEventType.ASSIGNED, BookingEventType.RESCHEDULED):

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, select
 
 from chamak.content.media import build_media_path
 from chamak.content.models import IS_PUBLISHED, Content, ContentType
@@ -18,14 +18,11 @@ SELECT_LATEST_TIP = (
     .order_by(Content.published_at.desc(), Content.id.desc())
     .limit(1)
 )
-SEARCHABLE_TEXT = func.concat_ws(
-    " ", Content.title, Content.title_hi, Content.body, Content.body_hi
-)
 
 
 def build_search_conditions(search: str) -> list[ColumnElement[bool]]:
     """Require every word of `search`, in either language."""
-    return [SEARCHABLE_TEXT.icontains(word, autoescape=True) for word in search.split()]
+    return [Content.search_text.icontains(word, autoescape=True) for word in search.split()]
 
 
 def build_content_response(content: Content, language: Language) -> ContentResponse:
@@ -41,6 +38,8 @@ def build_content_response(content: Content, language: Language) -> ContentRespo
 
 
 async def list_published_content(context: Context, query: FeedQuery) -> Page[ContentResponse]:
+    if query.search:
+        await context.disable_generic_plans()
     statement = SELECT_PUBLISHED.where(*build_search_conditions(query.search))
     if query.type:
         statement = statement.where(Content.type.in_(query.type))

@@ -2,11 +2,16 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import Computed, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from chamak.core.database import Base
+from chamak.core.database import Base, build_trigram_index
 from chamak.core.idempotency import ClientCreated
+
+SEARCH_TEXT = (
+    "title || ' ' || coalesce(title_hi, '')"
+    " || ' ' || coalesce(body, '') || ' ' || coalesce(body_hi, '')"
+)
 
 
 class ContentType(StrEnum):
@@ -23,6 +28,7 @@ class Content(ClientCreated, Base):
         Index(None, "published_at", "id"),
         Index(None, "type", "published_at", "id"),
         Index(None, "created_at", "id"),
+        build_trigram_index("search_text"),
     )
 
     type: Mapped[ContentType]
@@ -38,6 +44,7 @@ class Content(ClientCreated, Base):
     updated_at: Mapped[datetime]
     # NULL for a draft.
     published_at: Mapped[datetime | None]
+    search_text: Mapped[str] = mapped_column(Computed(SEARCH_TEXT, persisted=True), deferred=True)
 
 
 IS_PUBLISHED = Content.published_at.is_not(None)

@@ -5,7 +5,7 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, event, make_url
+from sqlalchemy import URL, DateTime, Enum, Index, MetaData, Text, event, make_url
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
@@ -39,6 +39,17 @@ class Base(DeclarativeBase):
             values_callable=lambda members: [member.value for member in members],
         ),
     }
+
+
+def build_trigram_index(*column_names: str, name: str | None = None) -> Index:
+    """Return an index that serves ILIKE '%text%' on each column."""
+    operator_classes = dict.fromkeys(column_names, "gin_trgm_ops")
+    return Index(name, *column_names, postgresql_using="gin", postgresql_ops=operator_classes)
+
+
+def escape_like(text: str) -> str:
+    """Make `text` match only itself in a LIKE pattern."""
+    return text.replace("\\", "\\\\").replace("%", "\\%").replace("_", "\\_")
 
 
 def build_driver_url(database_url: str) -> URL:

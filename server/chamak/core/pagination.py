@@ -7,7 +7,16 @@ from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Integer, Label, Row, Select, SQLColumnExpression, bindparam, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    Label,
+    Row,
+    Select,
+    SQLColumnExpression,
+    bindparam,
+    tuple_,
+)
 from sqlalchemy.exc import DataError
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
@@ -60,6 +69,7 @@ class Paginator:
         *,
         descending: bool = False,
     ) -> None:
+        self.statement = statement
         self.sort_key = sort_key
         self.descending = descending
         self.labels: list[Label[Any]] = [
@@ -70,6 +80,10 @@ class Paginator:
             .order_by(*(label.desc() if descending else label for label in self.labels))
             .limit(bindparam("row_limit", type_=Integer()))
         )
+
+    def add_condition(self, condition: ColumnElement[bool]) -> "Paginator":
+        """Return a copy that pages through only the rows that match `condition`."""
+        return Paginator(self.statement.where(condition), self.sort_key, descending=self.descending)
 
     @cached_property
     def select_next_page(self) -> AnySelect:

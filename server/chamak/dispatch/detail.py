@@ -58,9 +58,7 @@ async def get_admin_booking(context: UserContext, booking_id: UUID) -> AdminBook
     detail = await get_booking_detail(context, booking_id)
     fields = await context.db.execute(SELECT_ADMIN_FIELDS.where(Booking.id == booking_id))
     history = await list_history(context, booking_id)
-    escalations = await get_escalations(context, [booking_id])
+    escalations = await get_escalations(context, booking_id)
     return AdminBookingDetail.model_validate(
-        dict(detail)
-        | fields.one()._asdict()
-        | {"escalations": escalations[booking_id], "history": history}
+        dict(detail) | fields.one()._asdict() | {"escalations": escalations, "history": history}
     )

@@ -2,7 +2,6 @@
 
 from sqlalchemy import Index, text
 
-from chamak.accounts.models import User
 from chamak.bookings.models import ACTIVE_CONDITION, Booking
 from chamak.reports.models import Rating
 
@@ -19,12 +18,4 @@ Index("ix_bookings_pincode_date_number", Booking.pincode, Booking.date, Booking.
 Index("ix_bookings_open_incident", Booking.id, postgresql_where=text("has_open_incident"))
 Index(
     "ix_ratings_unresolved_low", Rating.booking_id, postgresql_where=UNRESOLVED_LOW_RATING_CONDITION
-)
-Index(
-    "ix_users_search",
-    User.name,
-    User.org_name,
-    User.phone,
-    postgresql_using="gin",
-    postgresql_ops=dict.fromkeys(("name", "org_name", "phone"), "gin_trgm_ops"),
 )

@@ -1,8 +1,6 @@
 """The admin's lists of bookings, and their counts."""
 
-from typing import Any
-
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, exists, func, select
+from sqlalchemy import and_, case, exists, func, select
 from sqlalchemy.dialects.postgresql import array
 
 from chamak.bookings.listing import (
@@ -12,19 +10,20 @@ from chamak.bookings.listing import (
     build_summary_fields,
 )
 from chamak.bookings.models import Booking, BookingStatus
-from chamak.context import UserContext
-from chamak.core.pagination import Page, fetch_page
+from chamak.context import TODAY, UserContext
+from chamak.core.pagination import Page, Paginator
 from chamak.dispatch.escalations import (
-    build_status_condition,
-    get_escalations,
-    select_open_escalations,
+    ESCALATIONS,
+    IS_UNASSIGNED,
+    OPEN_ESCALATIONS,
+    bind_escalations,
 )
 from chamak.dispatch.schemas import QueueCounts, QueueItem, QueueQuery
 from chamak.dispatch.search import build_search_condition
 from chamak.providers.models import ProviderProfile
 from chamak.providers.queries import IS_ASSIGNABLE
 
-IS_UNASSIGNED = build_status_condition(BookingStatus.REQUESTED)
+IS_TODAY = and_(Booking.date == TODAY, Booking.status != BookingStatus.CANCELLED)
 HAS_COVERAGE = (
     exists()
     .where(IS_ASSIGNABLE, ProviderProfile.pincodes.contains(array([Booking.pincode])))
@@ -36,46 +35,40 @@ SELECT_QUEUE_ITEMS = SELECT_SUMMARIES.add_columns(
         "customer_name"
     ),
     HAS_COVERAGE.label("has_coverage"),
+    ESCALATIONS,
 ).join(Customer, Customer.id == Booking.customer_id)
 
+ESCALATED = select(OPEN_ESCALATIONS).distinct().subquery()
 
-def build_today_condition(context: UserContext) -> ColumnElement[bool]:
-    return and_(Booking.date == context.today, Booking.status != BookingStatus.CANCELLED)
+SELECT_COUNTS = select(
+    select(func.count()).where(IS_UNASSIGNED).label("to_assign"),
+    select(func.count()).select_from(ESCALATED).label("attention"),
+    select(func.count()).where(IS_TODAY).label("today"),
+)
+
+VISIT_ORDER = [Booking.date, Booking.number]
+PAGINATORS = {
+    "to_assign": Paginator(SELECT_QUEUE_ITEMS.where(IS_UNASSIGNED), VISIT_ORDER),
+    "today": Paginator(SELECT_QUEUE_ITEMS.where(IS_TODAY), VISIT_ORDER),
+    # Sorting by the subquery's columns keeps the planner from scanning all bookings by date.
+    "attention": Paginator(
+        SELECT_QUEUE_ITEMS.join(ESCALATED, ESCALATED.c.number == Booking.number),
+        [ESCALATED.c.date, ESCALATED.c.number],
+    ),
+    "all": Paginator(SELECT_QUEUE_ITEMS, VISIT_ORDER, descending=True),
+}
 
 
 async def get_queue_counts(context: UserContext) -> QueueCounts:
-    escalations = await select_open_escalations(context)
-    counts = {
-        "to_assign": select(func.count()).where(IS_UNASSIGNED),
-        "attention": select(func.count(escalations.c.id.distinct())),
-        "today": select(func.count()).where(build_today_condition(context)),
-    }
-    statement = select(*(count.scalar_subquery().label(name) for name, count in counts.items()))
-    return QueueCounts.model_validate((await context.db.execute(statement)).one())
+    counts = await context.db.execute(SELECT_COUNTS, await bind_escalations(context))
+    return QueueCounts.model_validate(counts.one())
 
 
 async def list_queue(context: UserContext, query: QueueQuery) -> Page[QueueItem]:
-    """The `all` view is sorted by descending date, and the others by ascending date."""
-    statement = SELECT_QUEUE_ITEMS
-    sort_key: list[SQLColumnExpression[Any]] = [Booking.date, Booking.number]
-    if query.view == "to_assign":
-        statement = statement.where(IS_UNASSIGNED)
-    elif query.view == "today":
-        statement = statement.where(build_today_condition(context))
-    elif query.view == "attention":
-        columns = (await select_open_escalations(context)).c
-        escalated = select(columns.date, columns.number, columns.id).distinct().subquery()
-        statement = statement.join(escalated, escalated.c.id == Booking.id)
-        # Sorting by the subquery's columns keeps the planner from scanning all bookings by date.
-        sort_key = [escalated.c.date, escalated.c.number]
+    paginator = PAGINATORS[query.view]
     if query.search:
-        statement = statement.where(await build_search_condition(context, query.search))
-    rows, next_cursor = await fetch_page(
-        context.db, statement, query, sort_key, descending=query.view == "all"
-    )
-    escalations = await get_escalations(context, [row.id for row in rows])
-    items = [
-        QueueItem(**build_summary_fields(context, row), escalations=escalations[row.id])
-        for row in rows
-    ]
+        paginator = paginator.add_condition(await build_search_condition(context, query.search))
+    parameters = await bind_escalations(context)
+    rows, next_cursor = await paginator.fetch_page(context.db, query, **parameters)
+    items = [QueueItem.model_validate(build_summary_fields(context, row)) for row in rows]
     return Page(items=items, next_cursor=next_cursor)

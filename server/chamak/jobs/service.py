@@ -4,6 +4,7 @@ from datetime import timedelta
 
 from sqlalchemy import func, select
 
+from chamak.accounts.models import Role
 from chamak.bookings.listing import SELECT_SUMMARIES_WITH_ACCESS, build_list_item
 from chamak.bookings.models import (
     IS_ACTIVE,
@@ -13,31 +14,32 @@ from chamak.bookings.models import (
     BookingStatus,
     Slot,
 )
-from chamak.bookings.queries import build_visibility_condition
+from chamak.bookings.queries import build_role_condition, build_visibility_condition
 from chamak.bookings.transitions import apply_transition
-from chamak.context import UserContext
+from chamak.context import USER_ID, UserContext
 from chamak.core.clock import to_business_date
-from chamak.core.pagination import Page, fetch_page
+from chamak.core.pagination import Page, Paginator
 from chamak.jobs.incident_reasons import encode_incident_reason
 from chamak.jobs.schemas import IncidentCreate, JobCounts, JobListItem, JobQuery
 from chamak.reports.models import Rating
 
-SELECT_JOBS = SELECT_SUMMARIES_WITH_ACCESS.add_columns(Rating).outerjoin(
-    Rating, Rating.booking_id == Booking.id
+SELECT_JOBS = (
+    SELECT_SUMMARIES_WITH_ACCESS.add_columns(Rating)
+    .outerjoin(Rating, Rating.booking_id == Booking.id)
+    .where(build_role_condition(Role.PROVIDER, USER_ID))
 )
 VISIT_ORDER = [Booking.date, Booking.slot == Slot.AFTERNOON, Booking.number]
+PAGINATORS = {
+    "upcoming": Paginator(SELECT_JOBS.where(IS_ACTIVE), VISIT_ORDER),
+    "completed": Paginator(
+        SELECT_JOBS.where(Booking.status == BookingStatus.COMPLETED), VISIT_ORDER, descending=True
+    ),
+}
 
 
 async def list_jobs(context: UserContext, query: JobQuery) -> Page[JobListItem]:
-    """Upcoming jobs are sorted by date and slot, and completed jobs in the reverse order."""
-    is_upcoming = query.period == "upcoming"
-    statement = SELECT_JOBS.where(
-        build_visibility_condition(context),
-        IS_ACTIVE if is_upcoming else Booking.status == BookingStatus.COMPLETED,
-    )
-    rows, next_cursor = await fetch_page(
-        context.db, statement, query, VISIT_ORDER, descending=not is_upcoming
-    )
+    paginator = PAGINATORS[query.period]
+    rows, next_cursor = await paginator.fetch_page(context.db, query, **context.parameters)
     items = [JobListItem(**dict(build_list_item(context, row)), rating=row.Rating) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
 

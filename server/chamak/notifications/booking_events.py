@@ -99,7 +99,7 @@ async def announce_booking_event(
 
 
 async def announce_booking_batch(context: UserContext, bookings: Sequence[Booking]) -> None:
-    """Send one summary of the caller's new `bookings`, which were recorded without announcement."""
+    """Send one summary of the caller's new `bookings`."""
     if len(bookings) == 1:
         await announce_booking_event(context, bookings[0], BookingEventType.REQUESTED)
         return

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from chamak.core.database import Base
+from chamak.core.database import Base, build_trigram_index
 
 
 class ProviderStatus(StrEnum):
@@ -24,6 +24,7 @@ class ProviderProfile(Base):
     __tablename__ = "provider_profiles"
     __table_args__ = (
         Index(None, "pincodes", postgresql_using="gin"),
+        build_trigram_index("business_name"),
         Index(None, "status", "business_name", "user_id"),
         Index(None, "submitted_at", "user_id", postgresql_where=AWAITS_REVIEW_CONDITION),
     )

@@ -20,7 +20,9 @@ MAX_LISTED_ERRORS = 100
 async def list_existing_keys(context: UserContext) -> set[bytes]:
     """Return each site's current key, and the key that it had when it was imported."""
     statement = select(Site.name, Site.address, Site.pincode, Site.import_key)
-    rows = (await context.db.execute(statement.where(build_ownership_condition(context)))).all()
+    rows = (
+        await context.db.execute(statement.where(build_ownership_condition(context.user_id)))
+    ).all()
     current_keys = {compute_site_key(row.name, row.address, row.pincode) for row in rows}
     return current_keys | {row.import_key for row in rows if row.import_key}
 

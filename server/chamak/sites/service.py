@@ -20,7 +20,7 @@ MAX_NAMED_BOOKINGS = 5
 
 
 def select_own_sites(context: UserContext) -> Select[Site]:
-    return select(Site).where(build_ownership_condition(context))
+    return select(Site).where(build_ownership_condition(context.user_id))
 
 
 async def get_site(context: UserContext, site_id: UUID, *, lock: bool = False) -> Site:

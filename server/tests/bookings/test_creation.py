@@ -82,6 +82,22 @@ def test_concurrent_retries_with_one_id_return_one_booking(customer, body):
     assert len({booking["reference"] for booking in bookings}) == 1
 
 
+def test_retry_after_price_change_returns_first_booking(admin, customer, service, body):
+    body["id"] = str(uuid4())
+    booking = customer.fetch_json("POST", "/bookings", body)
+    admin.fetch_json("PUT", f"/admin/services/{service['id']}", SERVICE_FIELDS | {"basePrice": 900})
+
+    assert customer.fetch_json("POST", "/bookings", body) == booking
+
+
+def test_retry_after_cancellation_books_nothing(customer, body):
+    body["id"] = str(uuid4())
+    customer.fetch_json("POST", "/bookings", body)
+    customer.fetch_json("POST", f"/bookings/{body['id']}/cancel", {"reason": "Travelling"})
+
+    assert customer.fetch_json("POST", "/bookings", body)["status"] == "cancelled"
+
+
 def test_retry_with_different_body_returns_409(customer, body):
     body["id"] = str(uuid4())
     customer.fetch_json("POST", "/bookings", body)

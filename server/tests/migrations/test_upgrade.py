@@ -1,5 +1,6 @@
 """first_release_data.sql matches revision 0001, and must not change with later revisions."""
 
+from datetime import datetime
 from pathlib import Path
 
 import psycopg
@@ -40,6 +41,19 @@ def test_upgrade_keeps_report_of_first_release(upgraded_url):
         report = session.scalars(select(Report)).one()
 
         assert report.notes == "All panels done. The system restarted normally."
+
+
+def test_upgrade_takes_assignment_time_from_events():
+    with create_temporary_database(FIRST_REVISION) as url:
+        with psycopg.connect(url) as connection:
+            connection.execute(FIRST_RELEASE_DATA.read_bytes())
+            connection.execute("UPDATE public.bookings SET status = 'assigned' WHERE number = 1")
+
+        upgrade_database(url)
+
+        with open_session(url) as session:
+            assigned_at = session.scalar(select(Booking.assigned_at).where(Booking.number == 1))
+        assert assigned_at == datetime.fromisoformat("2027-01-10 15:07:05.889499+00")
 
 
 def test_upgraded_schema_matches_models(upgraded_url):
