@@ -2,6 +2,7 @@
 
 import unicodedata
 from dataclasses import dataclass
+from functools import cache, partial
 from hashlib import sha256
 
 from pydantic import ValidationError
@@ -46,13 +47,17 @@ class RowParser:
         self.titles = get_labels("columns", language) | {
             field: title for field, title in zip(header.fields, header.titles, strict=True) if field
         }
-        number_texts = (
+        number_texts = {
             cell[:MAX_CELL_LENGTH]
             for row in table.rows.values()
             for field, cell in self.get_cells(row).items()
             if field in NUMBER_FIELDS and isinstance(cell, str)
+        }
+        decimal_mark = infer_decimal_mark(number_texts, table.delimiter)
+        # Most columns repeat a few values.
+        self.convert_cell = cache(
+            partial(convert_cell, decimal_mark=decimal_mark, language=language)
         )
-        self.decimal_mark = infer_decimal_mark(number_texts, table.delimiter)
 
     def get_cells(self, row: list[Cell]) -> dict[str, Cell]:
         fields = self.table.header.fields
@@ -66,7 +71,7 @@ class RowParser:
         values, messages = {}, {}
         for field, cell in cells.items():
             try:
-                if value := convert_cell(field, cell, self.decimal_mark, self.language):
+                if value := self.convert_cell(field, cell):
                     values[field] = value
             except InvalidInputError as error:
                 messages[field] = self.translate_error(error)
@@ -84,7 +89,7 @@ class RowParser:
 
     def parse_row(self, row_number: int, row: list[Cell]) -> SiteCreate | list[RowError]:
         # An unquoted delimiter inside a value shifts every later cell of a CSV row.
-        if any(map(clean_text, row[len(self.table.header.fields) :])):
+        if self.table.delimiter and any(map(clean_text, row[len(self.table.header.fields) :])):
             message = translate_message("import_extra_cells", self.language)
             return [RowError(row=row_number, message=message)]
         cells = self.get_cells(row)

@@ -1,9 +1,9 @@
 from fastapi import UploadFile
 from sqlalchemy import insert, select
-from starlette.concurrency import run_in_threadpool
 
 from chamak.accounts.models import User
 from chamak.context import UserContext
+from chamak.core.processes import run_in_process
 from chamak.live.events import publish_change
 from chamak.site_import.limits import MAX_FILE_MEGABYTES
 from chamak.site_import.parsing import compute_site_key, parse_file
@@ -43,7 +43,7 @@ async def import_sites(
     """Add the valid rows that are not yet sites of the caller."""
     check_file_size(file.size or 0, MAX_FILE_MEGABYTES)
     await context.release_connection()
-    parsed_file = await run_in_threadpool(parse_file, await file.read(), context.language)
+    parsed_file = await run_in_process(parse_file, await file.read(), context.language)
     if not dry_run:
         # A concurrent import by the same customer waits here, and then sees these sites.
         owner = select(User.id).where(User.id == context.user_id)

@@ -1,6 +1,6 @@
 """Reads the cells of an XLSX file, within limits on what it expands to."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from decimal import Decimal
 from io import BytesIO
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
@@ -54,6 +54,14 @@ def convert_value(value: object) -> Cell:
     return "" if value is None else str(value)
 
 
+def convert_row(values: Sequence[object]) -> list[Cell]:
+    """Drop the empty cells with which openpyxl pads a row to MAX_COLUMN_COUNT."""
+    cell_count = len(values)
+    while cell_count and values[cell_count - 1] is None:
+        cell_count -= 1
+    return [convert_value(value) for value in values[:cell_count]]
+
+
 def read_sheets(content: bytes) -> dict[str, Rows]:
     """Return a lazy row iterator for each visible sheet, by the sheet's title."""
     workbook = load_workbook(expand_archive(content), read_only=True, data_only=True)
@@ -65,5 +73,5 @@ def read_sheets(content: bytes) -> dict[str, Rows]:
         # Some programs declare too small a range, which would drop rows.
         sheet.reset_dimensions()
         rows = sheet.iter_rows(max_col=MAX_COLUMN_COUNT, values_only=True)
-        rows_by_title[sheet.title] = ([convert_value(value) for value in row] for row in rows)
+        rows_by_title[sheet.title] = map(convert_row, rows)
     return rows_by_title
