@@ -1,6 +1,7 @@
 """Finds the table of sites in a CSV or XLSX file."""
 
 import csv
+from contextlib import suppress
 from dataclasses import dataclass
 from io import StringIO
 from itertools import islice
@@ -107,11 +108,19 @@ def read_csv_rows(text: str, delimiter: str, *, strict: bool) -> Rows:
         raise InvalidInputError("import_quote_unbalanced", row=row_count + 1) from None
 
 
-def read_csv_table(content: bytes, language: Language) -> Table:
+def decode_text(content: bytes) -> str:
+    # The detector takes some valid UTF-8, such as "₹ shop", for Windows-1252. UTF-16 has NUL bytes.
+    if b"\0" not in content:
+        with suppress(UnicodeDecodeError):
+            return content.decode("utf-8-sig")
     decoding = from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
     if decoding is None:
         raise InvalidInputError("import_file_unreadable")
-    text = str(decoding)
+    return str(decoding)
+
+
+def read_csv_table(content: bytes, language: Language) -> Table:
+    text = decode_text(content)
     # csv.Sniffer is misled by a title row and by decimal commas; the known headers are not.
     delimiter = min(
         DELIMITERS,

@@ -82,6 +82,9 @@ EQUIVALENT_FILES = {
     "choice labels": CLEAN_TEXT.replace("institutional", "संस्थान").replace("rcc", "Concrete"),
     "empty marker": f"{HEADER},GSTIN\n{ROW},N/A",
     "workbook": build_workbook(Sites=[HEADER.split(","), WORKBOOK_ROW]),
+    "workbook with untitled column": build_workbook(
+        Sites=[HEADER.split(","), [*WORKBOOK_ROW, None, "Checked"]]
+    ),
     "workbook with cover sheet": build_workbook(
         Cover=[["Notes"]], Sites=[["Our sites"], [], HEADER.split(","), WORKBOOK_ROW]
     ),
@@ -99,6 +102,15 @@ def test_csv_with_byte_order_mark_and_crlf_keeps_hindi_name():
     text = CLEAN_TEXT.replace("Café school", "सरस्वती विद्यालय").replace("\n", "\r\n")
 
     assert parse_sites(text.encode("utf-8-sig"))[0].name == "सरस्वती विद्यालय"
+
+
+def test_utf8_without_byte_order_mark_keeps_rupee_sign():
+    text = (
+        CLEAN_TEXT.replace("Café school", "₹ shop")
+        + "Library,home,12,22,metal,5 Hill Road,560001\n" * 3
+    )
+
+    assert parse_sites(text)[0].name == "₹ shop"
 
 
 @pytest.mark.parametrize("language", Language)
