@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from io import BytesIO
 from typing import BinaryIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 from pillow_heif import register_heif_opener
 
 from chamak.core.errors import InvalidInputError
@@ -37,19 +37,22 @@ def decode_image(file: BinaryIO) -> Image.Image:
         if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
             raise Image.DecompressionBombError
         image.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
-        upright = ImageOps.exif_transpose(image).convert("RGBA")
+        pixels = image.convert("RGBA")
+        orientation = image.getexif().get(ExifTags.Base.Orientation)
     # A new canvas carries no metadata, and gives transparent pixels a white background.
-    canvas = Image.new("RGB", upright.size, "white")
-    canvas.paste(upright, mask=upright)
-    return canvas
+    canvas = Image.new("RGB", pixels.size, "white")
+    canvas.paste(pixels, mask=pixels)
+    # On the original, exif_transpose would rewrite every EXIF tag, and fail on a malformed one.
+    canvas.getexif()[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(canvas)
 
 
 def normalize_image(file: BinaryIO) -> EncodedImage:
     try:
         image = decode_image(file)
+        content = encode_jpeg(image, MAX_EDGE_PIXELS)
+        return EncodedImage(content, thumbnail=encode_jpeg(image, THUMBNAIL_EDGE_PIXELS))
     except Image.DecompressionBombError:
         raise InvalidInputError("image_too_large", field="file", limit=MAX_MEGAPIXELS) from None
-    except (OSError, ValueError, EOFError, SyntaxError):
+    except (OSError, ValueError, EOFError, IndexError, SyntaxError):
         raise InvalidInputError("image_unreadable", field="file") from None
-    content = encode_jpeg(image, MAX_EDGE_PIXELS)
-    return EncodedImage(content, thumbnail=encode_jpeg(image, THUMBNAIL_EDGE_PIXELS))

@@ -52,6 +52,17 @@ def test_gps_position_is_removed():
     assert dict(decode_stored_image(file).getexif()) == {}
 
 
+def test_photo_with_malformed_exif_tag_is_stored_upright():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Camera"
+    # Gives the text of Make (0x010F) to WhitePoint (0x013E), which must be numeric.
+    malformed_exif = exif.tobytes().replace(b"\x01\x0f", b"\x01\x3e")
+    file = encode_image(Image.new("RGB", (64, 48)), "JPEG", exif=malformed_exif)
+
+    assert decode_stored_image(file).size == (48, 64)
+
+
 def test_image_of_60_megapixels_is_accepted():
     file = encode_image(Image.new("L", (10_000, 6_000)), "JPEG")
 
@@ -62,6 +73,12 @@ def test_image_over_60_megapixels_is_refused():
     file = encode_image(Image.new("1", (10_000, 6_001)), "PNG")
 
     assert get_refusal_code(file) == "image_too_large"
+
+
+def test_image_too_narrow_for_a_thumbnail_is_refused():
+    file = encode_image(Image.new("RGB", (3000, 1)), "PNG")
+
+    assert get_refusal_code(file) == "image_unreadable"
 
 
 @pytest.mark.parametrize(
