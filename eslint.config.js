@@ -3,6 +3,12 @@ const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+const DEV_IMPORTS = {
+  group: ['**/dev/*', '@test/*'],
+  message: 'The app must work with dev/ deleted.',
+};
+const PLATFORM_MESSAGE =
+  'Features are tested under the Android preset only. Move the platform branch out of src/features.';
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.cache', 'server', 'src/api/generated', 'test-results']),
@@ -42,14 +48,7 @@ module.exports = defineConfig([
     files: ['index.ts', 'src/**'],
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          patterns: [
-            { group: ['**/dev/*', '@test/*'], message: 'The app must work with dev/ deleted.' },
-          ],
-        },
-      ],
+      'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS] }],
       'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'localStorage'],
     },
   },
@@ -64,6 +63,26 @@ module.exports = defineConfig([
           message: 'Take colours from src/lib/theme.ts.',
         },
       ],
+    },
+  },
+  {
+    files: ['src/features/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [DEV_IMPORTS],
+          paths: [{ name: 'react-native', importNames: ['Platform'], message: PLATFORM_MESSAGE }],
+        },
+      ],
+      'no-restricted-properties': ['error', { property: 'EXPO_OS', message: PLATFORM_MESSAGE }],
+    },
+  },
+  {
+    files: ['src/features/**/*.{android,ios}.*'],
+    rules: {
+      'no-restricted-syntax': ['error', { selector: 'Program', message: PLATFORM_MESSAGE }],
     },
   },
   // A Playwright fixture names its callback `use`, and must destructure even no dependencies.

@@ -1,11 +1,13 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-function createProject(platform) {
+const TEST_FILES = '**/*.test.{ts,tsx}';
+
+function createProject(platform, testMatch) {
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     roots: ['<rootDir>/src', '<rootDir>/test'],
-    testMatch: ['**/*.test.{ts,tsx}'],
+    testMatch,
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     // Notifee ships its mock and its validators as ES modules.
@@ -16,9 +18,11 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
-  // The default leaves one core idle, which is half of a 2-core machine.
-  maxWorkers: '100%',
+  projects: [
+    createProject('android', [TEST_FILES]),
+    // ESLint forbids platform branches in src/features, so its tests need only one preset.
+    createProject('ios', [TEST_FILES, '!**/src/features/**']),
+  ],
   // With a cold cache, a file's first test waits for Babel.
   testTimeout: 180_000,
 };
