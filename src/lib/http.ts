@@ -11,15 +11,6 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 
 export const httpClient = create({ timeout: REQUEST_TIMEOUT_MS });
 
-/** The headers of every request, including those that bypass axios, such as an image's. */
-export function getRequestHeaders(): Record<string, string> {
-  const authorization = getAuthorizationHeader();
-  return {
-    'Accept-Language': getLanguage(),
-    ...(authorization && { Authorization: authorization }),
-  };
-}
-
 // A late 401 for an earlier account's token must not end the current session.
 function usesCurrentToken(request: InternalAxiosRequestConfig | undefined): boolean {
   const authorization = getAuthorizationHeader();
@@ -27,7 +18,8 @@ function usesCurrentToken(request: InternalAxiosRequestConfig | undefined): bool
 }
 
 httpClient.interceptors.request.use((request) => {
-  request.headers.set(getRequestHeaders());
+  request.headers.set('Accept-Language', getLanguage());
+  request.headers.set('Authorization', getAuthorizationHeader());
   return request;
 });
 
