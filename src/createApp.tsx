@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
 import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
@@ -18,10 +19,17 @@ import { monitorConnectivity } from '@/lib/connectivity';
 import { configureApiClient } from '@/lib/http';
 import { restoreLanguage } from '@/lib/i18n';
 import { restoreSession } from '@/lib/session';
+import { monitorPendingLinks } from '@/navigation/linking';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { Toast } from '@/shared/components';
 
-const FONTS = { PlusJakartaSans_500Medium, PlusJakartaSans_700Bold, PlusJakartaSans_800ExtraBold };
+// An icon stays blank until its font has loaded.
+const FONTS = {
+  ...Ionicons.font,
+  PlusJakartaSans_500Medium,
+  PlusJakartaSans_700Bold,
+  PlusJakartaSans_800ExtraBold,
+};
 
 function monitorAppFocus(): () => void {
   const subscription = AppState.addEventListener('change', (state) =>
@@ -35,6 +43,7 @@ function App({ children }: PropsWithChildren): ReactNode {
   const [isReady, setIsReady] = useState(false);
   useEffect(() => monitorConnectivity(), []);
   useEffect(() => monitorAppFocus(), []);
+  useEffect(() => monitorPendingLinks(), []);
   useEffect(() => {
     void Promise.allSettled([loadFonts(FONTS), restoreLanguage(), restoreSession()]).then(() => {
       setIsReady(true);

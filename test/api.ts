@@ -18,6 +18,7 @@ const PUBLIC_SETTINGS = {
 
 let handlers = new Map();
 let isReachable = true;
+let isStalled = false;
 
 /**
  * Answers `route`, such as 'POST /sites', with `reply`: a body, or a function of the request that
@@ -37,6 +38,12 @@ export function setServerReachable(value) {
   isReachable = value;
 }
 
+/** Removes every handler. A route that gets no new one never answers. */
+export function stallServer() {
+  handlers.clear();
+  isStalled = true;
+}
+
 export function buildPage(items, nextCursor = null) {
   return { items, nextCursor };
 }
@@ -45,6 +52,7 @@ export function buildPage(items, nextCursor = null) {
 export function resetApi() {
   handlers = new Map();
   isReachable = true;
+  isStalled = false;
   mockRoute('GET /health', { status: 'ok' });
   mockRoute('GET /notifications/unread-count', { count: 0 });
   mockRoute('GET /settings', PUBLIC_SETTINGS);
@@ -57,6 +65,7 @@ mockAdapter.onAny().reply((config) => {
   const [path, search] = config.url.slice(API_URL.length).split('?');
   const route = `${config.method.toUpperCase()} ${path}`;
   const handler = handlers.get(route);
+  if (!handler && isStalled) return new Promise(() => {});
   if (!handler) return [501, { code: 'not_mocked', message: `${route} is not mocked` }];
   return handler({
     body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,

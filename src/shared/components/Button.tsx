@@ -20,6 +20,18 @@ const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
   dangerLink: 'error',
 };
 
+/** Says why the buttons above it are disabled. Renders nothing online. */
+export function OfflineHint({ message }: { message?: string }): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  if (isOnline) return null;
+  return (
+    <Text variant="detail" color="textMuted" align="center">
+      {message ?? t('common.offline.action')}
+    </Text>
+  );
+}
+
 interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -42,7 +54,6 @@ interface ButtonProps {
 }
 
 export function Button({ variant = 'primary', ...props }: ButtonProps): ReactNode {
-  const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { requiresConnection } = props;
   const isBlockedOffline = Boolean(requiresConnection) && !isOnline;
@@ -50,8 +61,7 @@ export function Button({ variant = 'primary', ...props }: ButtonProps): ReactNod
   const isLink = variant === 'link' || variant === 'dangerLink';
   const isSmall = props.compact || isLink;
   const color = isDisabled ? 'textMuted' : LABEL_COLORS[variant];
-  const offlineReason =
-    typeof requiresConnection === 'string' ? requiresConnection : t('common.offline.action');
+  const offlineMessage = typeof requiresConnection === 'string' ? requiresConnection : undefined;
 
   return (
     <Column gap="sm" fill={props.fill}>
@@ -81,11 +91,7 @@ export function Button({ variant = 'primary', ...props }: ButtonProps): ReactNod
         </Text>
         {props.trailingIcon && <Icon name={props.trailingIcon} size={18} color={colors[color]} />}
       </Touchable>
-      {isBlockedOffline && !isSmall && (
-        <Text variant="detail" color="textMuted" align="center">
-          {offlineReason}
-        </Text>
-      )}
+      {isBlockedOffline && !isSmall && <OfflineHint message={offlineMessage} />}
     </Column>
   );
 }

@@ -1,14 +1,21 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 
 import type { LocalFile, PhotoSource } from '@/adapters/types';
 import { getAdapters } from '@/lib/adapters';
+import { colors } from '@/lib/theme';
 
 import { ListRow } from './ListRow';
 import { Notice } from './Notice';
 import { PermissionNotice } from './PermissionNotice';
 import { Sheet } from './Sheet';
+
+const SOURCES = [
+  { source: 'camera', icon: 'camera-outline', labelKey: 'common.photos.take' },
+  { source: 'gallery', icon: 'images-outline', labelKey: 'common.photos.choose' },
+] as const;
 
 interface PhotoSourceSheetProps {
   title: string;
@@ -27,18 +34,22 @@ export function PhotoSourceSheet({ title, onPick, onClose }: PhotoSourceSheetPro
       onClose();
     },
   });
+  const spinner = <ActivityIndicator aria-hidden color={colors.accentText} />;
+
   return (
     <Sheet title={title} onClose={onClose}>
-      <ListRow
-        icon="camera-outline"
-        title={t('common.photos.take')}
-        onPress={() => picking.mutate('camera')}
-      />
-      <ListRow
-        icon="images-outline"
-        title={t('common.photos.choose')}
-        onPress={() => picking.mutate('gallery')}
-      />
+      {SOURCES.map(({ source, icon, labelKey }) => (
+        <ListRow
+          key={source}
+          icon={icon}
+          title={t(labelKey)}
+          // Resizing takes a second or more after the camera closes.
+          trailing={picking.isPending && picking.variables === source ? spinner : undefined}
+          onPress={() => {
+            if (!picking.isPending) picking.mutate(source);
+          }}
+        />
+      ))}
       {picking.data?.status === 'denied' && (
         <PermissionNotice message={t('common.photos.cameraDenied')} />
       )}

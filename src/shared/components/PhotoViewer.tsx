@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet } from 'react-native';
@@ -84,6 +85,7 @@ export function PhotoViewer({ photos, initialIndex = 0, onClose }: PhotoViewerPr
       aria-label={photo.label}
       onRequestClose={onClose}
     >
+      <StatusBar style="light" />
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.page}>
         <ZoomablePhoto key={photo.uploadId} photo={photo} onSwipe={moveBy} />

@@ -17,6 +17,9 @@ const MARK_ICONS = {
   checkbox: { on: 'checkbox', off: 'square-outline' },
 } as const;
 
+// react-native-web ignores `thumbColor` while the switch is on.
+const THUMB_COLORS = { thumbColor: colors.white, activeThumbColor: colors.white };
+
 export function SelectionMark(props: { kind: SelectionKind; selected: boolean }): ReactNode {
   const name = MARK_ICONS[props.kind][props.selected ? 'on' : 'off'];
   return <Icon name={name} size={24} color={props.selected ? colors.text : colors.fieldOutline} />;
@@ -78,7 +81,8 @@ export function SwitchRow({
       value={value}
       onValueChange={onChange}
       disabled={disabled}
-      thumbColor={colors.white}
+      {...THUMB_COLORS}
+      ios_backgroundColor={colors.fieldOutline}
       trackColor={{ false: colors.fieldOutline, true: colors.success }}
     />
   );

@@ -19,6 +19,7 @@ export function TextField({
   prefix,
   suffix,
   style,
+  onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactNode {
@@ -36,7 +37,10 @@ export function TextField({
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textMuted}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          onFocus={() => setIsFocused(true)}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
           onBlur={(event) => {
             setIsFocused(false);
             onBlur?.(event);
