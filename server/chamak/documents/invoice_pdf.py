@@ -55,7 +55,7 @@ def write_totals(document: Document, invoice: InvoiceResponse) -> None:
     document.ln(4)
 
 
-def render_invoice(invoice: InvoiceResponse) -> bytes:
+def draw_invoice(invoice: InvoiceResponse) -> bytes:
     if not (invoice.number and invoice.issued_on and invoice.supplier):
         raise ValueError(f"The invoice of {invoice.reference} is pending and cannot be rendered")
     document = Document("Tax invoice", invoice.number, invoice.model_dump_json())

@@ -1,11 +1,8 @@
 """Draws a service report, in the reader's language."""
 
-from dataclasses import dataclass
 from io import BytesIO
 from itertools import zip_longest
 
-from chamak.bookings.schemas import BookingDetail
-from chamak.core.messages import Language, translate_message
 from chamak.documents.layout import (
     BODY,
     COLUMN_GAP,
@@ -18,24 +15,12 @@ from chamak.documents.layout import (
     TextStyle,
     format_long_date,
 )
-from chamak.reports.schemas import ReportResponse
+from chamak.documents.rendering import ReportContent
 
 PHOTO_HEIGHT = 60
 RESULT_COLUMN_WIDTH = 30
 PASSED = TextStyle(10, is_bold=True, color="#256B25")
 FAILED = TextStyle(10, is_bold=True, color="#A82C1C")
-
-
-@dataclass(frozen=True)
-class ReportContent:
-    booking: BookingDetail
-    report: ReportResponse
-    before_photos: list[bytes]
-    after_photos: list[bytes]
-    language: Language
-
-    def translate_label(self, name: str) -> str:
-        return translate_message(f"report_pdf_{name}", self.language)
 
 
 def start_section(document: Document, title: str, min_height: float = 20) -> None:
@@ -98,7 +83,7 @@ def write_photos(document: Document, content: ReportContent) -> None:
         document.ln(PHOTO_HEIGHT + 3)
 
 
-def render_report(content: ReportContent) -> bytes:
+def draw_report(content: ReportContent) -> bytes:
     booking, report = content.booking, content.report
     title = content.translate_label("title")
     document = Document(title, booking.reference, booking.model_dump_json())

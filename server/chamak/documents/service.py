@@ -8,8 +8,7 @@ from chamak.bookings.detail import get_booking_detail
 from chamak.context import Context, UserContext
 from chamak.core.errors import ConflictError, NotFoundError
 from chamak.core.processes import run_in_process
-from chamak.documents.invoice_pdf import render_invoice
-from chamak.documents.report_pdf import ReportContent, render_report
+from chamak.documents.rendering import ReportContent, render_invoice, render_report
 from chamak.documents.responses import PdfFile
 from chamak.invoices.schemas import InvoiceResponse
 from chamak.uploads.models import Upload
