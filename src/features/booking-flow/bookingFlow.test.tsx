@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
+import { AccessibilityInfo } from 'react-native';
 
 import { navigationRef } from '@/navigation/navigationRef';
 import { buildPage, mockRefusal, mockRoute } from '@test/api';
@@ -85,13 +86,31 @@ it('goes one step back, keeping the date, on the system’s back action', async 
   expect(screen.getByRole('radio', { name: 'Thursday, 14 January' })).toBeChecked();
 });
 
-it('opens the confirmed booking with a banner and a haptic', async () => {
+it('opens the confirmed booking with a banner', async () => {
   mockRoute('POST /bookings', buildBooking());
 
   await confirmBooking();
 
   expect(await screen.findByText(/Your booking is confirmed/)).toBeOnTheScreen();
-  expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
+});
+
+it('plays a haptic on confirmation', async () => {
+  mockRoute('POST /bookings', buildBooking());
+
+  await confirmBooking();
+
+  await waitFor(() => expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1));
+});
+
+it('announces the confirmation to a screen reader', async () => {
+  mockRoute('POST /bookings', buildBooking());
+
+  await confirmBooking();
+
+  await screen.findByText(/Your booking is confirmed/);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Your booking is confirmed. Nothing to pay until after the visit.',
+  );
 });
 
 it('sends the same id when a failed confirmation is repeated', async () => {
@@ -188,6 +207,17 @@ describe('with several sites', () => {
         { siteId: 'site-2', date: '2027-01-14', slot: 'morning', expectedTotal: 944 },
       ]),
     );
+  });
+
+  it('lists each site with its total once all are booked', async () => {
+    const shopBooking = { id: 'booking-2', siteId: 'site-2', total: 944 };
+    mockRoute('POST /bookings/batch', { bookings: [homeBooking, shopBooking], refusals: [] });
+    await openBatchSchedule();
+
+    await confirmBatch();
+
+    await screen.findByText('All 2 sites booked');
+    expect(screen.getByText('₹944')).toBeOnTheScreen();
   });
 
   it('books a refused site again at another time', async () => {

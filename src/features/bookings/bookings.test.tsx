@@ -38,6 +38,17 @@ describe('list', () => {
     expect(await screen.findByText('No bookings yet')).toBeOnTheScreen();
   });
 
+  it('says "No upcoming visits" when every booking is past', async () => {
+    mockRoute('GET /bookings', ({ query }) => [
+      200,
+      buildPage(query.period === 'upcoming' ? [] : [buildBookingItem({ status: 'completed' })]),
+    ]);
+
+    await renderApp({ path: 'bookings' });
+
+    expect(await screen.findByText('No upcoming visits')).toBeOnTheScreen();
+  });
+
   it('filters by the chosen site', async () => {
     mockRoute('GET /bookings', ({ query }) => [
       200,

@@ -5,9 +5,8 @@ import type { BatchQuote } from '@/api/generated';
 import { useFormatSchedule } from '@/features/bookings/hooks/useFormatSchedule';
 import { SERVICE_ICONS } from '@/features/bookings/serviceIcons';
 import { SITE_ICONS } from '@/features/sites/siteIcons';
-import { formatDate } from '@/lib/dates';
-import { formatCapacity, formatRupees, joinParts } from '@/lib/format';
-import { Button, Card, Divider, ListRow, Sheet, Text } from '@/shared/components';
+import { formatCapacity, joinParts } from '@/lib/format';
+import { Button, Card, Divider, ListRow, Sheet } from '@/shared/components';
 
 import {
   formatVisitDates,
@@ -18,6 +17,7 @@ import {
   type BookingDraft,
 } from '../draft';
 import { SiteList } from './SiteList';
+import { SitePriceRow } from './SitePriceRow';
 
 interface QuotedDraft {
   draft: BookingDraft;
@@ -40,17 +40,13 @@ function SitePricesSheet({
     >
       <SiteList
         sites={draft.sites}
-        renderSite={({ id, name, capacityKw }) => {
-          const date = getVisitDate(draft, id);
-          const dateText = date && formatDate(date, 'shortWithWeekday');
-          return (
-            <ListRow
-              title={name}
-              subtitle={joinParts(formatCapacity(capacityKw), dateText)}
-              trailing={<Text variant="bodyStrong">{formatRupees(quote.siteTotals[id] ?? 0)}</Text>}
-            />
-          );
-        }}
+        renderSite={(site) => (
+          <SitePriceRow
+            site={site}
+            date={getVisitDate(draft, site.id)}
+            total={quote.siteTotals[site.id] ?? 0}
+          />
+        )}
       />
     </Sheet>
   );

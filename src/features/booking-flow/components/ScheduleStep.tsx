@@ -36,7 +36,8 @@ export function ScheduleStep({ draft, dates, firstDay, ...props }: ScheduleStepP
   const [editedSiteId, setEditedSiteId] = useState<string | null>(null);
   const minDate = dates.data?.[0]?.date;
   const maxDate = dates.data?.at(-1)?.date;
-  const showsSiteDates = draft.sites.length > 1 && minDate !== undefined;
+  const showsSiteDates =
+    draft.sites.length > 1 && draft.date !== undefined && minDate !== undefined;
   const keepIfBookable = (date: string | undefined): string | undefined =>
     dates.data?.find((day) => day.date === date)?.date;
 

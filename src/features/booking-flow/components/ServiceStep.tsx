@@ -4,59 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ServiceKind, ServiceQuote } from '@/api/generated';
-import { ServiceScope } from '@/features/bookings/components/ServiceScope';
-import { SERVICE_ICONS } from '@/features/bookings/serviceIcons';
 import { formatCapacity, formatRupees } from '@/lib/format';
-import {
-  Button,
-  ChoiceCard,
-  Column,
-  Divider,
-  EmptyState,
-  ErrorNotice,
-  ListRow,
-  QueryContent,
-  Screen,
-  Text,
-} from '@/shared/components';
+import { Button, EmptyState, ErrorNotice, QueryContent, Screen } from '@/shared/components';
 
 import { sumCapacities, type StepProps } from '../draft';
+import { ServiceOption } from './ServiceOption';
 import { FlowFooter, FlowHeading, useFlowScreenProps } from './StepLayout';
-
-interface ServiceOptionProps {
-  quote: ServiceQuote;
-  selected: boolean;
-  onPress: () => void;
-}
-
-function ServiceOption({ quote, selected, onPress }: ServiceOptionProps): ReactNode {
-  const { t } = useTranslation();
-  const { service } = quote;
-  const total = (
-    <Column gap="none" align="flex-end">
-      <Text variant="section">{formatRupees(quote.total)}</Text>
-      <Text variant="detail" color="textMuted">
-        {t('bookingFlow.service.withGst')}
-      </Text>
-    </Column>
-  );
-  return (
-    <ChoiceCard selected={selected} onPress={onPress}>
-      <ListRow
-        icon={SERVICE_ICONS[service.kind]}
-        tone={selected ? 'accent' : 'tint'}
-        title={service.name}
-        subtitle={t('bookingFlow.service.formula', {
-          basePrice: formatRupees(service.basePrice),
-          perKwPrice: formatRupees(service.perKwPrice),
-        })}
-        trailing={total}
-      />
-      <Divider />
-      <ServiceScope inclusions={service.inclusions} scope={service.scope} />
-    </ChoiceCard>
-  );
-}
 
 function EmptyCatalogue(): ReactNode {
   const { t } = useTranslation();

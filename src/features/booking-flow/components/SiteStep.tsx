@@ -8,9 +8,9 @@ import { useSites } from '@/features/sites/hooks/useSites';
 import { formatCapacity } from '@/lib/format';
 import {
   Button,
+  ChipGroup,
   EmptyState,
   ErrorNotice,
-  FilterChip,
   ListScreen,
   Notice,
   PagedList,
@@ -73,16 +73,15 @@ export function SiteStep({ draft, allDue, ...props }: StepProps & { allDue: bool
       )}
       {(ownedCount > 1 || filter) && (
         <Row wrap justify="space-between" gap="sm">
-          <Row gap="sm">
-            {FILTERS.map((value) => (
-              <FilterChip
-                key={value ?? 'all'}
-                label={t(`sites.filters.${value ?? 'all'}`)}
-                selected={value === filter}
-                onPress={() => setFilter(value)}
-              />
-            ))}
-          </Row>
+          <ChipGroup
+            label={t('sites.filters.label')}
+            options={FILTERS.map((value) => ({
+              value,
+              label: t(`sites.filters.${value ?? 'all'}`),
+            }))}
+            value={filter}
+            onChange={setFilter}
+          />
           {canClear ? (
             <Button
               variant="link"

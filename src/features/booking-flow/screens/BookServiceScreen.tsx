@@ -85,7 +85,7 @@ export function BookServiceScreen({ navigation, route }: ScreenProps<'BookServic
   if (batchResult) {
     return (
       <BatchOutcome
-        sites={draft.sites}
+        draft={draft}
         result={batchResult}
         onRetry={(sites) => openStep(STEPS.schedule, { sites, date: undefined, siteDates: {} })}
       />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { BookingDetail } from '@/api/generated';
 import { useIsOnline } from '@/lib/connectivity';
@@ -8,6 +9,15 @@ import { Button, Row, Text } from '@/shared/components';
 
 import { CancelBookingSheet } from './CancelBookingSheet';
 import { RatingSheet } from './RatingSheet';
+
+/** At least as wide as its label, so that the row wraps before a label does. */
+function FooterButton(props: ComponentProps<typeof Button>): ReactNode {
+  return (
+    <View style={styles.button}>
+      <Button {...props} />
+    </View>
+  );
+}
 
 /** The customer's actions, for the footer of the booking's detail. */
 export function BookingActions({ booking }: { booking: BookingDetail }): ReactNode {
@@ -22,18 +32,17 @@ export function BookingActions({ booking }: { booking: BookingDetail }): ReactNo
 
   return (
     <>
-      <Row align="flex-start">
+      <Row wrap>
         {canCancel && (
           <>
-            <Button
-              fill
+            <FooterButton
               disabled={!isOnline}
               variant="secondary"
-              label={t('bookings.cancel.action')}
+              label={t('bookings.cancel.shortAction')}
+              accessibilityLabel={t('bookings.cancel.action')}
               onPress={() => setOpenSheet('cancel')}
             />
-            <Button
-              fill
+            <FooterButton
               disabled={!isOnline}
               label={t('bookings.reschedule.action')}
               onPress={() => navigation.navigate('Reschedule', { bookingId })}
@@ -41,16 +50,14 @@ export function BookingActions({ booking }: { booking: BookingDetail }): ReactNo
           </>
         )}
         {!canCancel && !isPast && (
-          <Button
-            fill
+          <FooterButton
             icon="chatbubbles-outline"
             label={t('bookings.contactSupport')}
             onPress={() => navigation.navigate('NewTicket', { bookingId })}
           />
         )}
         {status === 'completed' && !booking.rating && (
-          <Button
-            fill
+          <FooterButton
             variant="secondary"
             icon="star-outline"
             label={t('bookings.rating.action')}
@@ -58,8 +65,7 @@ export function BookingActions({ booking }: { booking: BookingDetail }): ReactNo
           />
         )}
         {isPast && (
-          <Button
-            fill
+          <FooterButton
             label={t('bookings.detail.bookAgain')}
             onPress={() => navigation.navigate('BookService', { siteId, serviceId, serviceKind })}
           />
@@ -75,3 +81,5 @@ export function BookingActions({ booking }: { booking: BookingDetail }): ReactNo
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

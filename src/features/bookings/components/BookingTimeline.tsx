@@ -73,7 +73,12 @@ export function BookingTimeline({ booking }: { booking: BookingDetail }): ReactN
                 >
                   {label}
                 </Text>
-                <Text variant="detail" color="textMuted" align="center">
+                <Text
+                  variant="detail"
+                  color="textMuted"
+                  align="center"
+                  maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                >
                   {time}
                 </Text>
               </Column>

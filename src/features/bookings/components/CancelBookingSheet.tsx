@@ -20,7 +20,7 @@ interface CancelBookingSheetProps {
 
 export function CancelBookingSheet({ booking, onClose }: CancelBookingSheetProps): ReactNode {
   const { t } = useTranslation();
-  const isAdmin = useSession().user.role === 'admin';
+  const isAdmin = useSession().role === 'admin';
   const cancellation = useCancelBooking(booking.id);
   const reasons = isAdmin ? ADMIN_REASONS : CUSTOMER_REASONS;
   const finishCancellation = (): void => {

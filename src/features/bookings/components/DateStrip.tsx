@@ -73,6 +73,8 @@ export function DateStrip({ dates, value, onChange }: DateStripProps): ReactNode
       <ScrollView
         ref={scrollerRef}
         horizontal
+        role="radiogroup"
+        aria-label={t('bookings.schedule.date')}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={SCROLL_THROTTLE_MS}
         onScroll={({ nativeEvent }) =>

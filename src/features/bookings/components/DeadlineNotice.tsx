@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { BookableDate } from '@/api/generated';
-import { Notice } from '@/shared/components';
+import { Notice, useAnnouncement } from '@/shared/components';
 
 import { describeChangeDeadline } from '../schedule';
 
@@ -12,10 +12,7 @@ export function DeadlineNotice({
   day: BookableDate;
   visitCount?: number;
 }): ReactNode {
-  return (
-    <Notice
-      tone={day.changeDeadline ? 'success' : 'warning'}
-      message={describeChangeDeadline(day.changeDeadline, visitCount)}
-    />
-  );
+  const message = describeChangeDeadline(day.changeDeadline, visitCount);
+  useAnnouncement(day.changeDeadline ? undefined : message);
+  return <Notice tone={day.changeDeadline ? 'success' : 'warning'} message={message} />;
 }

@@ -49,6 +49,9 @@ export function SchedulePicker({ dates, value, onChange }: SchedulePickerProps):
         <Row role="radiogroup" aria-label={t('bookings.schedule.time')} align="stretch">
           {Object.values(Slot).map((slot) => {
             const isSelected = slot === value.slot;
+            const name = t(`common.slots.${slot}`);
+            // Hindi hours begin with the part of the day, which would repeat the name.
+            const hours = slotHours[slot]?.replace(name, '').trim();
             return (
               <ChoiceCard
                 key={slot}
@@ -61,9 +64,9 @@ export function SchedulePicker({ dates, value, onChange }: SchedulePickerProps):
                   <SelectionMark kind="radio" selected={isSelected} />
                 </Row>
                 <Column gap="none">
-                  <Text variant="bodyStrong">{t(`common.slots.${slot}`)}</Text>
+                  <Text variant="bodyStrong">{name}</Text>
                   <Text variant="detail" color="textMuted">
-                    {slotHours[slot]}
+                    {hours}
                   </Text>
                 </Column>
               </ChoiceCard>

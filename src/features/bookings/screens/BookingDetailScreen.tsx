@@ -17,7 +17,10 @@ import {
   Row,
   Screen,
   SectionHeader,
+  SkeletonBlock,
+  SkeletonCards,
   Text,
+  useAnnouncement,
 } from '@/shared/components';
 
 import { BookingActions } from '../components/BookingActions';
@@ -31,6 +34,17 @@ import { StatusChip } from '../components/StatusChip';
 import { StatusNotice } from '../components/StatusNotice';
 import { VisitCard } from '../components/VisitCard';
 import { useBooking } from '../hooks/useBooking';
+
+function BookingSkeleton(): ReactNode {
+  return (
+    <Column>
+      <SkeletonBlock width="55%" height={24} />
+      <SkeletonBlock width="40%" height={14} />
+      <SkeletonBlock height={100} />
+      <SkeletonCards count={2} />
+    </Column>
+  );
+}
 
 function BookingTitle({ booking }: { booking: BookingDetail }): ReactNode {
   return (
@@ -46,6 +60,13 @@ function BookingTitle({ booking }: { booking: BookingDetail }): ReactNode {
       <StatusChip status={booking.status} />
     </Row>
   );
+}
+
+function ConfirmationBanner(): ReactNode {
+  const { t } = useTranslation();
+  const message = t('bookings.detail.confirmed');
+  useAnnouncement(message);
+  return <Notice tone="success" message={message} />;
 }
 
 function RatingCard({ rating }: { rating: RatingResponse }): ReactNode {
@@ -78,15 +99,12 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): Re
       footer={query.data && <BookingActions booking={query.data} />}
       onRefresh={query.refetch}
     >
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<BookingSkeleton />}>
         {(booking) => (
           <>
-            {justConfirmed && booking.status === 'requested' && (
-              <Notice tone="success" message={t('bookings.detail.confirmed')} />
-            )}
+            {justConfirmed && booking.status === 'requested' && <ConfirmationBanner />}
             <BookingTitle booking={booking} />
             <BookingTimeline booking={booking} />
-            {justConfirmed && <PermissionPrompt />}
             {booking.report && (
               <ReportView
                 report={booking.report}
@@ -97,6 +115,7 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): Re
             )}
             <StatusNotice booking={booking} />
             <VisitCard booking={booking} />
+            {justConfirmed && <PermissionPrompt />}
             {booking.rating && <RatingCard rating={booking.rating} />}
             <SectionHeader title={t('bookings.detail.quote')} />
             <QuoteBreakdown quote={booking} capacityKw={booking.capacityKw} />

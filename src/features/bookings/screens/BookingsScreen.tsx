@@ -18,22 +18,22 @@ import {
 } from '@/shared/components';
 
 import { BookingCard } from '../components/BookingCard';
+import { NoBookings } from '../components/NoBookings';
 import { SiteFilterSheet } from '../components/SiteFilterSheet';
-import { useBookings } from '../hooks/useBookings';
+import { useBookings, type BookingPeriod } from '../hooks/useBookings';
 
 const PERIODS = ['upcoming', 'past'] as const;
 
 export function BookingsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
+  const [period, setPeriod] = useState<BookingPeriod>('upcoming');
   const [site, setSite] = useState<SiteOverview>();
   const [openSheet, setOpenSheet] = useState<'sites' | 'export' | null>(null);
   const bookings = useBookings({ period, siteId: site?.id });
   const hasSeveralSites = (useSites().data?.length ?? 0) > 1;
   const loadedCount = bookings.data?.length ?? 0;
   const countText = bookings.hasNextPage ? `${loadedCount}+` : loadedCount;
-  const openBookingFlow = (): void => navigation.navigate('BookService');
 
   const header = (
     <>
@@ -57,7 +57,7 @@ export function BookingsScreen(): ReactNode {
               variant="accent"
               icon="add"
               label={t('bookings.bookService')}
-              onPress={openBookingFlow}
+              onPress={() => navigation.navigate('BookService')}
             />
           </Row>
         }
@@ -91,9 +91,7 @@ export function BookingsScreen(): ReactNode {
       />
     </EmptyState>
   ) : (
-    <EmptyState title={t('bookings.list.emptyTitle')} message={t(`bookings.list.${period}.empty`)}>
-      <Button label={t('bookings.bookService')} onPress={openBookingFlow} />
-    </EmptyState>
+    <NoBookings period={period} />
   );
 
   return (

@@ -16,8 +16,8 @@ import {
   ErrorNotice,
   ListRow,
   QueryContent,
-  QueryFallback,
   Screen,
+  ScreenFallback,
   Text,
 } from '@/shared/components';
 
@@ -32,7 +32,7 @@ import { SERVICE_ICONS } from '../serviceIcons';
 function RescheduleUnavailable({ bookingId }: { bookingId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isCustomer = useSession().user.role === 'customer';
+  const isCustomer = useSession().role === 'customer';
   return (
     <Screen header={<BackHeader title={t('bookings.reschedule.action')} />}>
       <EmptyState
@@ -55,7 +55,7 @@ function RescheduleUnavailable({ bookingId }: { bookingId: string }): ReactNode 
 function RescheduleForm({ booking }: { booking: BookingDetail }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isCustomer = useSession().user.role === 'customer';
+  const isCustomer = useSession().role === 'customer';
   const formatSchedule = useFormatSchedule();
   const dates = useBookingDates();
   const rescheduling = useRescheduleBooking(booking.id);
@@ -117,9 +117,5 @@ export function RescheduleScreen({ route }: ScreenProps<'Reschedule'>): ReactNod
   const { t } = useTranslation();
   const query = useBooking(route.params.bookingId);
   if (query.data) return <RescheduleForm booking={query.data} />;
-  return (
-    <Screen header={<BackHeader title={t('bookings.reschedule.action')} />}>
-      <QueryFallback query={query} />
-    </Screen>
-  );
+  return <ScreenFallback title={t('bookings.reschedule.action')} query={query} />;
 }
