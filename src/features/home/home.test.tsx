@@ -28,6 +28,12 @@ it('shows when a reminder is due', async () => {
   expect(await screen.findByText('Cleaning due in 6 days')).toBeOnTheScreen();
 });
 
+it('heads overdue reminders with "Service due"', async () => {
+  await renderHome({ reminders: [buildReminder({ dueDate: '2027-01-07' })] });
+
+  expect(await screen.findByRole('heading', { name: 'Service due' })).toBeOnTheScreen();
+});
+
 it('says offline that booking needs a connection', async () => {
   await renderHome();
   await screen.findByText('Book service');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { mockRefusal, mockRoute } from '@test/api';
+import { buildPage, mockRefusal, mockRoute } from '@test/api';
 import { buildSession, buildUser } from '@test/factories/session';
 import { fillField, goOffline, pressControl, renderApp } from '@test/renderApp';
 
@@ -43,6 +43,15 @@ it('disables Save offline and says why', async () => {
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   expect(screen.getByText('Connect to the internet to do this')).toBeOnTheScreen();
+});
+
+it('opens a customer’s sites', async () => {
+  mockRoute('GET /sites', buildPage([]));
+  await renderApp({ path: 'profile' });
+
+  await pressControl(/My sites/);
+
+  expect(await screen.findByText('Add your first solar site')).toBeOnTheScreen();
 });
 
 it('deletes the stored token at sign-out', async () => {

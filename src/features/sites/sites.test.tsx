@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildPage, mockRefusal, mockRoute } from '@test/api';
 import { buildSite } from '@test/factories/sites';
@@ -110,6 +111,14 @@ describe('editor', () => {
     await pressControl('Use my location');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('announces the map pin to a screen reader', async () => {
+    await renderApp({ path: 'sites/edit' });
+
+    await pressControl('Use my location');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Map pin added');
   });
 
   it('shows a refused state under its field and above the Save button', async () => {

@@ -1,24 +1,27 @@
 import type { ReactNode } from 'react';
-import type { Control } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/shared/components';
 
 import type { ContactValues } from '../contactSchema';
 
-export function ContactFields({ control }: { control: Control<ContactValues> }): ReactNode {
+export function ContactFields({ form }: { form: UseFormReturn<ContactValues> }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
       <FormTextField
-        control={control}
+        control={form.control}
         name="name"
         label={t('auth.name')}
         autoComplete="name"
         autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('phone')}
       />
       <FormTextField
-        control={control}
+        control={form.control}
         name="phone"
         label={t('auth.phone')}
         prefix="+91"

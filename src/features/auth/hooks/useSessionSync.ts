@@ -15,6 +15,7 @@ function ignoreFailure(): void {}
 
 /** Keeps the token fresh, and tells the server which language to use for email and pushes. */
 export function useSessionSync(): void {
+  // Subscribes to language changes, so that `getLanguage` is read again.
   useTranslation();
   const { user, expiresAtMs } = useSession();
   const isOnline = useIsOnline();

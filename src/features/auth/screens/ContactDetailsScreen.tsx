@@ -42,7 +42,7 @@ export function ContactDetailsScreen({ route }: AuthScreenProps<'ContactDetails'
         subtitle={t('auth.contact.subtitle')}
       />
       <Card>
-        <ContactFields control={form.control} />
+        <ContactFields form={form} />
       </Card>
     </Screen>
   );

@@ -34,6 +34,11 @@ function ReminderCard({ reminder }: { reminder: ReminderResponse }): ReactNode {
   );
 }
 
+function getHeadingKey(dueReminders: ReminderResponse[]): 'reminders' | 'dueSoon' | 'serviceDue' {
+  if (dueReminders.length === 0) return 'reminders';
+  return dueReminders.some(({ dueDate }) => countDaysUntil(dueDate) < 0) ? 'serviceDue' : 'dueSoon';
+}
+
 interface RemindersProps {
   reminders: ReminderResponse[];
   headerAction?: ReactNode;
@@ -42,14 +47,10 @@ interface RemindersProps {
 export function Reminders({ reminders, headerAction }: RemindersProps): ReactNode {
   const { t } = useTranslation();
   const dueReminders = reminders.filter(({ dueDate }) => isDueSoon(dueDate));
-  const hasDueReminder = dueReminders.length > 0;
   return (
     <>
-      <SectionHeader
-        title={t(hasDueReminder ? 'home.dueSoon' : 'home.reminders')}
-        action={headerAction}
-      />
-      {(hasDueReminder ? dueReminders : reminders).map((reminder) => (
+      <SectionHeader title={t(`home.${getHeadingKey(dueReminders)}`)} action={headerAction} />
+      {(dueReminders.length > 0 ? dueReminders : reminders).map((reminder) => (
         <ReminderCard key={reminder.id} reminder={reminder} />
       ))}
       {reminders.length === 0 && (

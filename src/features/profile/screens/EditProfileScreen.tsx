@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { updateAccount } from '@/features/auth/account';
 import { ContactFields } from '@/features/auth/components/ContactFields';
 import { useContactForm } from '@/features/auth/hooks/useContactForm';
-import { Card, FormTextField } from '@/shared/components';
-import { FormScreen } from '@/shared/components/FormScreen';
+import { Card, FormScreen, FormTextField } from '@/shared/components';
 
 export function EditProfileScreen(): ReactNode {
   const { t } = useTranslation();
@@ -13,7 +12,7 @@ export function EditProfileScreen(): ReactNode {
   return (
     <FormScreen title={t('profile.editTitle')} form={form} onSave={updateAccount}>
       <Card>
-        <ContactFields control={form.control} />
+        <ContactFields form={form} />
         <FormTextField
           control={form.control}
           name="orgName"

@@ -53,6 +53,14 @@ export function ProfileScreen(): ReactNode {
           subtitle={t('profile.editHint')}
           onPress={() => navigation.navigate('EditProfile')}
         />
+        {role === 'customer' && (
+          <ListRow
+            icon="home-outline"
+            title={t('sites.title')}
+            subtitle={t('profile.sitesHint')}
+            onPress={() => navigation.navigate('Sites')}
+          />
+        )}
         {role === 'provider' && <ApplicationRow />}
         <LanguageRow />
         <NotificationRows />

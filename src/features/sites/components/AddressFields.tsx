@@ -11,6 +11,9 @@ import { GpsPointField } from './GpsPointField';
 export function AddressFields({ form }: { form: SiteForm }): ReactNode {
   const { t } = useTranslation();
   usePincodeState(form);
+  const stateOptions = Object.values(State)
+    .map((value) => ({ value, label: t(`states.${value}`) }))
+    .sort((first, second) => first.label.localeCompare(second.label));
   return (
     <Card>
       <FormTextField
@@ -33,7 +36,7 @@ export function AddressFields({ form }: { form: SiteForm }): ReactNode {
         name="state"
         label={t('sites.fields.state')}
         hint={t('sites.editor.stateHint')}
-        options={Object.values(State).map((value) => ({ value, label: t(`states.${value}`) }))}
+        options={stateOptions}
       />
       <Divider />
       <GpsPointField form={form} />

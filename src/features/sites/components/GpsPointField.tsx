@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import type { GeoPoint, LocationResult } from '@/adapters/types';
 import { getAdapters } from '@/lib/adapters';
-import { Button, Column, ListRow, Notice, PermissionNotice, Text } from '@/shared/components';
+import {
+  Button,
+  Column,
+  ListRow,
+  Notice,
+  PermissionNotice,
+  Text,
+  useAnnouncement,
+} from '@/shared/components';
 
 import type { SiteForm } from '../siteSchema';
 
@@ -14,6 +22,7 @@ export function GpsPointField({ form: { control, setValue } }: { form: SiteForm 
   const { t } = useTranslation();
   const [lat, lng] = useWatch({ control, name: ['lat', 'lng'] });
   const [status, setStatus] = useState<LocationResult['status'] | 'locating' | null>(null);
+  useAnnouncement(status && status !== 'locating' ? t(`sites.location.${status}`) : undefined);
 
   const setPoint = (point: GeoPoint | null): void => {
     setValue('lat', point?.lat ?? null, { shouldDirty: true });
@@ -31,7 +40,7 @@ export function GpsPointField({ form: { control, setValue } }: { form: SiteForm 
       <ListRow
         icon="location"
         tone="success"
-        title={t('sites.location.added')}
+        title={t('sites.location.found')}
         subtitle={`${lat.toFixed(COORDINATE_DIGITS)}, ${lng.toFixed(COORDINATE_DIGITS)}`}
         trailing={
           <Button

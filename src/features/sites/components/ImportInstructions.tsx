@@ -29,6 +29,11 @@ export function ImportInstructions(): ReactNode {
       </Column>
       <Card>
         <ListRow
+          icon="document-outline"
+          title={t('sites.import.fileTypes')}
+          subtitle={t('sites.import.limits')}
+        />
+        <ListRow
           icon="grid-outline"
           title={t('sites.import.columns')}
           subtitle={t('sites.import.columnsHint')}

@@ -3,7 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import type { RowError, SiteImportResult } from '@/api/generated';
 import { formatCapacity, formatNumber, joinParts } from '@/lib/format';
-import { Card, Column, ListRow, Notice, SectionHeader, StatsCard, Text } from '@/shared/components';
+import {
+  Card,
+  Column,
+  ListRow,
+  Notice,
+  SectionHeader,
+  StatsCard,
+  Text,
+  useAnnouncement,
+} from '@/shared/components';
 
 import { SITE_ICONS } from '../siteIcons';
 
@@ -39,6 +48,7 @@ export function ImportPreview({ result }: { result: SiteImportResult }): ReactNo
   const { t } = useTranslation();
   const { newCount, duplicateCount, invalidCount, sites, errors, ignoredColumns } = result;
   const listedRowCount = new Set(errors.map(({ row }) => row)).size;
+  useAnnouncement(t('sites.import.summary', { newCount, invalidCount }));
   return (
     <>
       <StatsCard

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SiteFilter } from '@/api/generated';
-import { Button, FilterChip, OptionSheet, Row, SearchField } from '@/shared/components';
+import { Button, ChipGroup, OptionSheet, Row, SearchField } from '@/shared/components';
 
 const FILTERS = [undefined, ...Object.values(SiteFilter)];
 const SORT_ORDERS = ['name', 'due'] as const;
@@ -30,16 +30,12 @@ export function SiteListControls({ criteria, onChange }: SiteListControlsProps):
         value={criteria.search}
         onChange={(search) => onChange({ ...criteria, search })}
       />
-      <Row wrap gap="sm" role="radiogroup" aria-label={t('sites.filters.label')}>
-        {FILTERS.map((filter) => (
-          <FilterChip
-            key={filter ?? 'all'}
-            label={t(`sites.filters.${filter ?? 'all'}`)}
-            selected={filter === criteria.filter}
-            onPress={() => onChange({ ...criteria, filter })}
-          />
-        ))}
-      </Row>
+      <ChipGroup
+        label={t('sites.filters.label')}
+        options={FILTERS.map((value) => ({ value, label: t(`sites.filters.${value ?? 'all'}`) }))}
+        value={criteria.filter}
+        onChange={(filter) => onChange({ ...criteria, filter })}
+      />
       <Row wrap justify="space-between">
         <Button
           variant="link"

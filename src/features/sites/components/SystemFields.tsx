@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RoofType, SiteType } from '@/api/generated';
-import { Card, Column, FormChipsField, FormTextField, Row } from '@/shared/components';
+import { Card, Column, FormChipsField, FormTextField, Row, Text } from '@/shared/components';
 
 import type { SiteForm } from '../siteSchema';
 
@@ -25,25 +25,30 @@ export function SystemFields({ form: { control } }: { form: SiteForm }): ReactNo
           label: t(`sites.types.${value}`),
         }))}
       />
-      <Row align="flex-start">
-        <Column fill>
-          <FormTextField
-            control={control}
-            name="capacityKw"
-            label={t('sites.fields.capacityKw')}
-            suffix="kW"
-            inputMode="decimal"
-          />
-        </Column>
-        <Column fill>
-          <FormTextField
-            control={control}
-            name="panelCount"
-            label={t('sites.fields.panelCount')}
-            inputMode="numeric"
-          />
-        </Column>
-      </Row>
+      <Column gap="xs">
+        <Row align="flex-start">
+          <Column fill>
+            <FormTextField
+              control={control}
+              name="capacityKw"
+              label={t('sites.fields.capacityKw')}
+              suffix="kW"
+              inputMode="decimal"
+            />
+          </Column>
+          <Column fill>
+            <FormTextField
+              control={control}
+              name="panelCount"
+              label={t('sites.fields.panelCount')}
+              inputMode="numeric"
+            />
+          </Column>
+        </Row>
+        <Text variant="detail" color="textMuted">
+          {t('sites.editor.capacityHint')}
+        </Text>
+      </Column>
       <FormChipsField
         control={control}
         name="roofType"

@@ -2,17 +2,20 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SiteOverview } from '@/api/generated';
-import { ApiError } from '@/lib/errors';
 import { formatNumber } from '@/lib/format';
 import { invalidateTopics } from '@/lib/queryCache';
 import type { ScreenProps } from '@/navigation/routes';
 import {
   BackHeader,
   Button,
+  Column,
   IconButton,
+  isNotFound,
   QueryContent,
   Screen,
   SectionHeader,
+  SkeletonBlock,
+  SkeletonCards,
   StatsCard,
   Text,
 } from '@/shared/components';
@@ -23,6 +26,18 @@ import { SiteHistory } from '../components/SiteHistory';
 import { SiteLocationCard } from '../components/SiteLocationCard';
 import { SiteStatusChips } from '../components/SiteStatusChips';
 import { useSite } from '../hooks/useSite';
+
+function SiteSkeleton(): ReactNode {
+  return (
+    <Column>
+      <SkeletonBlock width="55%" height={28} />
+      <SkeletonBlock width="35%" height={24} />
+      <SkeletonBlock height={84} />
+      <SkeletonBlock height={84} />
+      <SkeletonCards count={1} />
+    </Column>
+  );
+}
 
 function SiteContent({ site }: { site: SiteOverview }): ReactNode {
   const { t } = useTranslation();
@@ -60,8 +75,7 @@ export function SiteDetailScreen({ navigation, route }: ScreenProps<'SiteDetail'
   const { t } = useTranslation();
   const { siteId } = route.params;
   const query = useSite(siteId);
-  const isDeleted = query.error instanceof ApiError && query.error.status === 404;
-  const hasActions = query.data !== undefined && !isDeleted;
+  const hasActions = query.data !== undefined && !isNotFound(query.error);
   const refreshSite = (): Promise<unknown> => {
     invalidateTopics(['bookings']);
     return query.refetch();
@@ -89,7 +103,9 @@ export function SiteDetailScreen({ navigation, route }: ScreenProps<'SiteDetail'
       footer={hasActions && bookButton}
       onRefresh={refreshSite}
     >
-      <QueryContent query={query}>{(site) => <SiteContent site={site} />}</QueryContent>
+      <QueryContent query={query} skeleton={<SiteSkeleton />}>
+        {(site) => <SiteContent site={site} />}
+      </QueryContent>
     </Screen>
   );
 }

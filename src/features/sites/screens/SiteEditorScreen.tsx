@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { SiteResponse } from '@/api/generated';
 import { ApiError } from '@/lib/errors';
 import type { ScreenProps } from '@/navigation/routes';
-import { BackHeader, Button, FormScreen, QueryFallback, Screen } from '@/shared/components';
+import { Button, FormScreen, ScreenFallback } from '@/shared/components';
 
 import { AddressFields } from '../components/AddressFields';
 import { OptionalFields } from '../components/OptionalFields';
@@ -60,11 +60,7 @@ function SavedSiteEditor({ siteId }: { siteId: string }): ReactNode {
   const { t } = useTranslation();
   const query = useSite(siteId);
   if (query.data) return <SiteEditor site={query.data} />;
-  return (
-    <Screen header={<BackHeader title={t('sites.editor.editTitle')} />}>
-      <QueryFallback query={query} />
-    </Screen>
-  );
+  return <ScreenFallback title={t('sites.editor.editTitle')} query={query} />;
 }
 
 export function SiteEditorScreen({ route }: ScreenProps<'SiteEditor'>): ReactNode {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { formatNumber } from '@/lib/format';
 import { showToast } from '@/lib/toast';
 import type { ScreenProps } from '@/navigation/routes';
-import { BackHeader, Button, Card, ErrorNotice, ListRow, Screen, Text } from '@/shared/components';
+import { BackHeader, Button, Card, ErrorNotice, ListRow, Screen } from '@/shared/components';
 
 import { ImportInstructions } from '../components/ImportInstructions';
 import { ImportPreview } from '../components/ImportPreview';
@@ -41,9 +41,6 @@ export function SiteImportScreen({ navigation }: ScreenProps<'SiteImport'>): Rea
           loading={preview.isPending}
           onPress={chooseFile}
         />
-        <Text variant="detail" color="textMuted" align="center">
-          {t('sites.import.limits')}
-        </Text>
       </>
     );
     return (
