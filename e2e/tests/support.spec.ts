@@ -58,7 +58,7 @@ test('an admin’s reply appears in the customer’s open thread', async ({
   admin,
 }) => {
   await openApp(page, customer, '/support');
-  await pressControl(page, 'New ticket');
+  await pressControl(page, /New ticket/);
   await sendTicket(page, 'Gate is locked', 'Please call before you come.');
   const adminPage = await openInboxTicket(browser, admin, 'Gate is locked');
 

@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
   // The link's own touch target supplies the space below it.
   footer: { marginBottom: -spacing.sm },
   // At a large font scale, the link wraps below the source instead of squeezing it.
-  source: { minWidth: 72 },
+  source: { minWidth: 72, paddingVertical: spacing.sm },
 });

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '@/lib/theme';
-import { Row, Text, Touchable } from '@/shared/components';
+import { sizes, spacing } from '@/lib/theme';
+import { ActionChip, ChipScroller, Column } from '@/shared/components';
 
 const SUGGESTION_KEYS = ['frequency', 'rain', 'price', 'water', 'output', 'cancel'] as const;
 
@@ -19,43 +19,23 @@ export function Suggestions({ askedQuestions, onSelect }: SuggestionsProps): Rea
   const chips = SUGGESTION_KEYS.map((key) => t(`assistant.suggestions.${key}`))
     .filter((question) => !askedQuestions.includes(question))
     .map((question) => (
-      <Touchable key={question} onPress={() => onSelect(question)} style={styles.chip}>
-        <Text variant="detailStrong" color="textSecondary">
-          {question}
-        </Text>
-      </Touchable>
+      <ActionChip key={question} label={question} onPress={() => onSelect(question)} />
     ));
 
   if (askedQuestions.length === 0) {
     return (
-      <Row wrap gap="sm" justify="center">
+      <Column gap="sm" align="center">
         {chips}
-      </Row>
+      </Column>
     );
   }
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.row}
-    >
-      {chips}
-    </ScrollView>
+    <View style={styles.row}>
+      <ChipScroller>{chips}</ChipScroller>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  row: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingVertical: spacing.sm },
-  chip: {
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.round,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.card,
-  },
+  row: { paddingHorizontal: sizes.gutter, paddingVertical: spacing.sm },
 });

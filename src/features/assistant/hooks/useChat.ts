@@ -13,13 +13,11 @@ import { useClientId } from '@/shared/hooks/useClientId';
 
 const CHAT_KEY: TopicKey = ['assistant', 'messages'];
 
-export type QuestionMutation = UseMutationResult<AssistantResponse, Error, string>;
-
 export function useChatMessages(): PagedQuery<ChatMessageResponse> {
   return usePagedQuery(CHAT_KEY, (cursor) => listChatMessages({ query: { cursor } }));
 }
 
-export function useAskAssistant(): QuestionMutation {
+export function useAskAssistant(): UseMutationResult<AssistantResponse, Error, string> {
   const clientId = useClientId();
   return useApiMutation(
     (text: string) => askAssistant({ body: { id: clientId.getId(text), text } }),

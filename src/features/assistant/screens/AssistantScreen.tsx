@@ -47,7 +47,6 @@ export function AssistantScreen(): ReactNode {
             value={text}
             onChangeText={setText}
             maxLength={MAX_QUESTION_LENGTH}
-            counterThreshold={1}
             hint={
               remainingCount <= LOW_REMAINING_COUNT
                 ? t('assistant.remaining', { count: remainingCount })

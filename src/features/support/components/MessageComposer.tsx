@@ -11,11 +11,13 @@ import {
   MAX_FONT_SCALE,
   Row,
   Text,
+  useAnnouncement,
   useTextStyle,
 } from '@/shared/components';
 
 const INPUT_PADDING = 10;
 const MAX_INPUT_HEIGHT = 130;
+const COUNTER_THRESHOLD_RATIO = 0.8;
 
 interface MessageComposerProps {
   /** The placeholder, and the field's name for screen readers. */
@@ -23,8 +25,6 @@ interface MessageComposerProps {
   value: string;
   onChangeText: (text: string) => void;
   maxLength: number;
-  /** The character count appears from this length on. */
-  counterThreshold: number;
   isSending: boolean;
   onSend: () => void;
   hint?: string;
@@ -43,7 +43,9 @@ export function MessageComposer({ value, maxLength, ...props }: MessageComposerP
   const { length } = [...value.trim()];
   const isTooLong = length > maxLength;
   const hint = isOnline ? props.hint : t('support.composer.offline');
-  const showsCounter = length >= props.counterThreshold;
+  const showsCounter = length >= maxLength * COUNTER_THRESHOLD_RATIO;
+  const error = isTooLong ? t('common.validation.tooLong', { maxLength }) : undefined;
+  useAnnouncement(error);
 
   return (
     <Column gap="xs">
@@ -93,7 +95,7 @@ export function MessageComposer({ value, maxLength, ...props }: MessageComposerP
       {(hint || showsCounter) && (
         <Row>
           <Text variant="detail" color={isTooLong ? 'error' : 'textMuted'} fill>
-            {isTooLong ? t('common.validation.tooLong', { maxLength }) : hint}
+            {error ?? hint}
           </Text>
           {showsCounter && (
             <Text variant="detail" color={isTooLong ? 'error' : 'textMuted'}>

@@ -1,11 +1,13 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, FlatList, ScrollView, StyleSheet } from 'react-native';
 
 import { formatRelativeDate, toBusinessDate } from '@/lib/dates';
 import type { PagedQuery } from '@/lib/queries';
 import { colors, sizes, spacing } from '@/lib/theme';
-import { Column, QueryFallback, RefreshFailure, SkeletonBlock, Text } from '@/shared/components';
+import { Column, QueryFallback, RefreshFailure, Text } from '@/shared/components';
+
+import { ThreadSkeleton } from './ThreadSkeleton';
 
 interface ThreadMessage {
   id: string;
@@ -21,21 +23,6 @@ interface MessageThreadProps<Message> {
   /** Below the newest message. */
   end?: ReactNode;
   empty?: ReactElement;
-}
-
-function ThreadSkeleton(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Column accessible role="progressbar" aria-label={t('common.loading')}>
-      <View style={styles.ownSkeleton}>
-        <SkeletonBlock width="65%" height={46} />
-      </View>
-      <SkeletonBlock width="80%" height={120} />
-      <View style={styles.ownSkeleton}>
-        <SkeletonBlock width="50%" height={46} />
-      </View>
-    </Column>
-  );
 }
 
 /** The messages of a ticket or of the assistant chat, under a heading for each day. */
@@ -114,5 +101,4 @@ const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: sizes.gutter, paddingVertical: spacing.xs },
   // Starts a short thread at the top of the screen.
   invertedContent: { flexGrow: 1, justifyContent: 'flex-end' },
-  ownSkeleton: { alignItems: 'flex-end' },
 });

@@ -12,8 +12,6 @@ import { MAX_MESSAGE_LENGTH } from '../ticketSchema';
 import { DraftPhotos } from './AttachedPhotos';
 import { MessageComposer } from './MessageComposer';
 
-const COUNTER_THRESHOLD = MAX_MESSAGE_LENGTH - 500;
-
 export function ReplyForm({ ticketId }: { ticketId: string }): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState('');
@@ -45,7 +43,6 @@ export function ReplyForm({ ticketId }: { ticketId: string }): ReactNode {
         value={text}
         onChangeText={setText}
         maxLength={MAX_MESSAGE_LENGTH}
-        counterThreshold={COUNTER_THRESHOLD}
         hint={needsText ? t('support.photos.needsText') : undefined}
         isSending={sending.isPending}
         onSend={() => sending.mutate(text)}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatPhone } from '@/lib/format';
 import { callPhone } from '@/lib/links';
-import { Button, Card, EmptyState, ListRow, PagedList, SectionHeader } from '@/shared/components';
+import { Card, EmptyState, ListRow, PagedList, SectionHeader } from '@/shared/components';
 import { usePublicSettings } from '@/shared/hooks/usePublicSettings';
 
 import { TicketCard } from './TicketCard';
@@ -16,6 +16,12 @@ function ContactCard(): ReactNode {
   const contact = usePublicSettings().data?.contact;
   return (
     <Card>
+      <ListRow
+        icon="create-outline"
+        title={t('support.newTicket')}
+        subtitle={t('support.newTicketHint')}
+        onPress={() => navigation.navigate('NewTicket')}
+      />
       {contact && (
         <ListRow
           icon="call-outline"
@@ -24,12 +30,6 @@ function ContactCard(): ReactNode {
           onPress={() => callPhone(contact.phone)}
         />
       )}
-      <Button
-        variant="secondary"
-        icon="create-outline"
-        label={t('support.newTicket')}
-        onPress={() => navigation.navigate('NewTicket')}
-      />
     </Card>
   );
 }

@@ -1,41 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import type { Role, TicketBooking, TicketResponse } from '@/api/generated';
-import { formatRelativeDate } from '@/lib/dates';
+import type { TicketResponse } from '@/api/generated';
 import { formatPhone, joinParts } from '@/lib/format';
 import { callPhone } from '@/lib/links';
 import { useSession } from '@/lib/SessionContext';
-import { spacing } from '@/lib/theme';
 import { Avatar, Card, IconButton, ListRow, Row, Text } from '@/shared/components';
 
 import { TicketStatusChip } from './TicketStatusChip';
-
-const BOOKING_ROUTES = {
-  customer: 'BookingDetail',
-  provider: 'JobDetail',
-  admin: 'AdminBooking',
-} as const satisfies Record<Role, string>;
-
-/** Stays above the thread, so that the booking is one tap away however long the thread is. */
-export function LinkedBooking({ booking }: { booking: TicketBooking }): ReactNode {
-  const navigation = useNavigation();
-  const { role } = useSession();
-  const openBooking = (): void =>
-    navigation.navigate(BOOKING_ROUTES[role], { bookingId: booking.id });
-  return (
-    <Card style={styles.booking}>
-      <ListRow
-        icon="calendar-outline"
-        title={booking.serviceName}
-        subtitle={joinParts(booking.reference, formatRelativeDate(booking.date))}
-        onPress={booking.canOpen ? openBooking : undefined}
-      />
-    </Card>
-  );
-}
 
 function RequesterRow({ requester }: Pick<TicketResponse, 'requester'>): ReactNode {
   const { t } = useTranslation();
@@ -75,5 +47,3 @@ export function TicketSummary({ ticket }: { ticket: TicketResponse }): ReactNode
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ booking: { paddingVertical: spacing.sm } });

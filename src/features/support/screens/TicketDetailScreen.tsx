@@ -5,18 +5,12 @@ import type { TicketResponse } from '@/api/generated';
 import { useIsOnline } from '@/lib/connectivity';
 import { showToast } from '@/lib/toast';
 import type { ScreenProps } from '@/navigation/routes';
-import {
-  BackHeader,
-  Button,
-  ConfirmSheet,
-  ListScreen,
-  QueryFallback,
-  Screen,
-} from '@/shared/components';
+import { BackHeader, Button, ConfirmSheet, ListScreen, ScreenFallback } from '@/shared/components';
 import { useIsScreenActive } from '@/shared/hooks/useIsScreenActive';
 
+import { LinkedBooking } from '../components/LinkedBooking';
 import { ReplyForm } from '../components/ReplyForm';
-import { LinkedBooking } from '../components/TicketSummary';
+import { ThreadSkeleton } from '../components/ThreadSkeleton';
 import { TicketThread } from '../components/TicketThread';
 import { useCloseTicket, useMarkTicketRead, useTicket } from '../hooks/useTickets';
 
@@ -82,8 +76,10 @@ export function TicketDetailScreen({ route }: ScreenProps<'TicketDetail'>): Reac
   const ticket = useTicket(route.params.ticketId);
   if (ticket.data) return <LoadedTicket key={ticket.data.id} ticket={ticket.data} />;
   return (
-    <Screen header={<BackHeader title={t('support.detail.title')} />}>
-      <QueryFallback query={ticket} />
-    </Screen>
+    <ScreenFallback
+      title={t('support.detail.title')}
+      query={ticket}
+      skeleton={<ThreadSkeleton />}
+    />
   );
 }
