@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createAccount, createBooking, createSite, getDate } from '../support/api';
 import { pressControl } from '../support/app';
-import { DATA_VARIANTS, defineScreenshots, FORM_VARIANTS } from '../support/screenshots';
+import { DATA_VARIANTS, defineScreenshots } from '../support/screenshots';
 
 const account = 'customer@example.com';
 const createNewCustomer = ({ apiUrl }) => createAccount(apiUrl);
@@ -30,6 +30,15 @@ defineScreenshots('bookings-past', {
 
 defineScreenshots('bookings-empty', { account: createNewCustomer, path: '/bookings' });
 
+defineScreenshots('bookings-empty-filter', {
+  account,
+  path: '/bookings',
+  arrange: async (page, t) => {
+    await pressControl(page, t('bookings.list.allSites'));
+    await pressControl(page, /Shop roof/, 'radio');
+  },
+});
+
 defineScreenshots('bookings-site-filter', {
   account: 'schools@example.com',
   path: '/bookings',
@@ -40,6 +49,7 @@ defineScreenshots('bookings-export', {
   account: 'schools@example.com',
   path: '/bookings',
   arrange: (page, t) => pressControl(page, t('bookings.export.title')),
+  variants: ['small', 'hindi'],
 });
 
 defineScreenshots('booking-assigned', { account, path: assignedPath, variants: DATA_VARIANTS });
@@ -50,6 +60,12 @@ defineScreenshots('booking-confirmed-tomorrow', {
     const booking = await createBooking(customer, await createSite(customer), getDate(1));
     return `/bookings/${booking.id}?justConfirmed=true`;
   },
+  variants: ['small', 'hindi'],
+});
+
+defineScreenshots('booking-in-progress', {
+  account: 'schools@example.com',
+  path: findBookingPath(hasStatus('in_progress')),
 });
 
 defineScreenshots('booking-missed', {
@@ -63,6 +79,14 @@ defineScreenshots('booking-completed', {
   account,
   path: completedPath,
   variants: ['small', 'hindi', 'tall'],
+});
+
+defineScreenshots('booking-rated', {
+  account,
+  path: findBookingPath(
+    ({ status, siteName }) => status === 'completed' && siteName === 'Shop roof',
+  ),
+  variants: ['tall'],
 });
 
 defineScreenshots('booking-slider-dragged', {
@@ -90,7 +114,7 @@ defineScreenshots('booking-rating', {
     await pressControl(page, t('bookings.rating.action'));
     await pressControl(page, t('bookings.rating.stars', { count: 4 }), 'radio');
   },
-  variants: ['small'],
+  variants: ['small', 'hindi'],
 });
 
 defineScreenshots('booking-cancel', {
@@ -103,7 +127,12 @@ defineScreenshots('booking-cancel', {
 defineScreenshots('booking-reschedule', {
   account,
   path: findBookingPath(hasStatus('requested'), '/reschedule'),
-  variants: FORM_VARIANTS,
+  variants: DATA_VARIANTS,
+});
+
+defineScreenshots('booking-reschedule-unavailable', {
+  account,
+  path: findBookingPath(hasStatus('completed'), '/reschedule'),
 });
 
 defineScreenshots('booking-not-found', { account, path: `/bookings/${randomUUID()}` });

@@ -5,7 +5,7 @@ defineScreenshots('home', { account: 'customer@example.com', variants: DATA_VARI
 
 defineScreenshots('home-no-sites', {
   account: ({ apiUrl }) => createAccount(apiUrl),
-  variants: ['small'],
+  variants: ['small', 'hindi'],
 });
 
 defineScreenshots('home-no-booking', {
@@ -14,7 +14,7 @@ defineScreenshots('home-no-booking', {
     await createSite(customer);
     return customer;
   },
-  variants: ['small'],
+  variants: ['small', 'hindi'],
 });
 
 defineScreenshots('home-many-sites', {

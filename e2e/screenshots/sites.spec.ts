@@ -26,6 +26,11 @@ async function createCustomerWithLargeSite({ apiUrl }) {
 
 defineScreenshots('sites', { account: ORGANISATION, path: '/sites', variants: DATA_VARIANTS });
 
+defineScreenshots('sites-empty', {
+  account: ({ apiUrl }) => createAccount(apiUrl),
+  path: '/sites',
+});
+
 defineScreenshots('sites-one', { account: createCustomerWithLargeSite, path: '/sites' });
 
 defineScreenshots('sites-no-matches', { account: HOMEOWNER, path: '/sites?filter=overdue' });
@@ -72,7 +77,7 @@ defineScreenshots('site-editor', {
 defineScreenshots('site-editor-saved', {
   account: HOMEOWNER,
   path: async (account) => `/sites/edit?siteId=${await findSiteId(account, 'Home')}`,
-  variants: ['tall'],
+  variants: ['tall', 'loading', 'failed'],
 });
 
 defineScreenshots('site-editor-invalid', {

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createAccount } from '../support/api';
 import { chooseFile, fillField, pressControl } from '../support/app';
 import { expect } from '../support/fixtures';
+import { EMPTY_PAGE, refuseRequest, replaceResponse } from '../support/responses';
 import { DATA_VARIANTS, defineScreenshots, FORM_VARIANTS } from '../support/screenshots';
 
 const CUSTOMER = 'customer@example.com';
@@ -56,6 +57,18 @@ defineScreenshots('ticket-close-sheet', {
 
 defineScreenshots('inbox', { account: ADMIN, path: '/inbox', variants: DATA_VARIANTS });
 
+defineScreenshots('inbox-ticket-open', {
+  account: ADMIN,
+  path: findTicketPath('/admin/tickets?status=open'),
+  variants: ['small'],
+});
+
+defineScreenshots('inbox-empty', {
+  account: ADMIN,
+  path: '/inbox',
+  arrange: replaceResponse('/admin/tickets', EMPTY_PAGE),
+});
+
 defineScreenshots('inbox-ticket-closed', {
   account: ADMIN,
   path: findTicketPath('/admin/tickets?status=closed'),
@@ -74,9 +87,10 @@ defineScreenshots('assistant-unavailable', {
   path: '/assistant',
   arrange: async (page, t) => {
     const json = { code: 'assistant_unavailable', message: t('assistant.unavailable') };
-    await page.route('**/assistant', (route) => route.fulfill({ status: 503, json }));
+    await refuseRequest(page, '**/assistant', 503, json);
     await fillField(page, t('assistant.placeholder'), 'Does rain clean the panels?');
     await pressControl(page, t('support.composer.send'));
     await expect(page.getByRole('alert')).toBeVisible();
   },
+  variants: ['small', 'hindi'],
 });
