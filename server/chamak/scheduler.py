@@ -9,6 +9,7 @@ from datetime import UTC, datetime, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from chamak.bookings.totals import merge_booking_totals
 from chamak.deletion.jobs import purge_due_accounts
 from chamak.emails.jobs import send_queued_emails
 from chamak.invoices.jobs import issue_pending_invoices
@@ -21,6 +22,7 @@ JOB_INTERVALS: dict[Callable[[Runtime], Awaitable[None]], timedelta] = {
     send_queued_emails: timedelta(seconds=15),
     send_reminder_pushes: timedelta(minutes=1),
     issue_pending_invoices: timedelta(minutes=1),
+    merge_booking_totals: timedelta(minutes=1),
     purge_due_accounts: timedelta(hours=1),
 }
 

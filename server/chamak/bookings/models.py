@@ -63,7 +63,6 @@ class Booking(ClientCreated, ServiceTerms, Base):
         Index(None, "provider_id", "date", "number"),
         Index(None, "site_id", "date", "number"),
         Index(None, "date", "number"),
-        Index("ix_bookings_totals", "date", postgresql_include=["status", "subtotal"]),
         Index(
             "ix_bookings_demand",
             "pincode",

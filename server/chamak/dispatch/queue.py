@@ -10,6 +10,7 @@ from chamak.bookings.listing import (
     build_summary_fields,
 )
 from chamak.bookings.models import Booking, BookingStatus
+from chamak.bookings.totals import BookingTotal, sum_booking_counts
 from chamak.context import TODAY, UserContext
 from chamak.core.pagination import Page, Paginator
 from chamak.dispatch.escalations import (
@@ -41,9 +42,11 @@ SELECT_QUEUE_ITEMS = SELECT_SUMMARIES.add_columns(
 ESCALATED = select(OPEN_ESCALATIONS).distinct().subquery()
 
 SELECT_COUNTS = select(
-    select(func.count()).where(IS_UNASSIGNED).label("to_assign"),
+    sum_booking_counts(BookingTotal.status == BookingStatus.REQUESTED).label("to_assign"),
     select(func.count()).select_from(ESCALATED).label("attention"),
-    select(func.count()).where(IS_TODAY).label("today"),
+    sum_booking_counts(
+        (BookingTotal.date == TODAY) & (BookingTotal.status != BookingStatus.CANCELLED)
+    ).label("today"),
 )
 
 VISIT_ORDER = [Booking.date, Booking.number]

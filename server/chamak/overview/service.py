@@ -5,6 +5,7 @@ from datetime import date, timedelta
 from sqlalchemy import exists, func, literal_column, select
 
 from chamak.bookings.models import Booking, BookingStatus
+from chamak.bookings.totals import BookingTotal, sum_booking_counts
 from chamak.business.service import find_business
 from chamak.catalogue.models import Service
 from chamak.context import Context
@@ -15,17 +16,16 @@ from chamak.providers.queries import IS_ASSIGNABLE
 
 WEEK_COUNT = 8
 
-IS_COMPLETED = Booking.status == BookingStatus.COMPLETED
+IS_COMPLETED = BookingTotal.status == BookingStatus.COMPLETED
 
-# Reads only columns of the covering index ix_bookings_totals.
 SELECT_DAILY_TOTALS = (
     select(
-        Booking.date,
-        func.count().filter(Booking.status != BookingStatus.CANCELLED).label("booking_count"),
-        func.count().filter(IS_COMPLETED).label("completed_count"),
-        func.coalesce(func.sum(Booking.subtotal).filter(IS_COMPLETED), 0).label("revenue"),
+        BookingTotal.date,
+        sum_booking_counts(BookingTotal.status != BookingStatus.CANCELLED).label("booking_count"),
+        sum_booking_counts(IS_COMPLETED).label("completed_count"),
+        func.coalesce(func.sum(BookingTotal.subtotal).filter(IS_COMPLETED), 0).label("revenue"),
     )
-).group_by(Booking.date)
+).group_by(BookingTotal.date)
 
 DEMAND = (
     select(
@@ -69,7 +69,9 @@ async def get_overview(context: Context) -> Overview:
         start_date: WeekTotals(start_date=start_date, booking_count=0, completed_count=0, revenue=0)
         for start_date in start_dates
     }
-    statement = SELECT_DAILY_TOTALS.where(Booking.date >= start_dates[0], Booking.date < end_date)
+    statement = SELECT_DAILY_TOTALS.where(
+        BookingTotal.date >= start_dates[0], BookingTotal.date < end_date
+    )
     for day in await context.db.execute(statement):
         week = weeks[get_week_start(day.date)]
         week.booking_count += day.booking_count

@@ -9,6 +9,7 @@ from alembic import command
 from sqlalchemy import select
 
 from chamak.bookings.models import Booking
+from chamak.bookings.totals import BookingTotal
 from chamak.migrations import build_alembic_config, has_pending_migrations, upgrade_database
 from chamak.reports.models import Report
 from dev.databases import create_temporary_database, open_session
@@ -41,6 +42,16 @@ def test_upgrade_keeps_report_of_first_release(upgraded_url):
         report = session.scalars(select(Report)).one()
 
         assert report.notes == "All panels done. The system restarted normally."
+
+
+def test_upgrade_totals_bookings_of_first_release(upgraded_url):
+    with open_session(upgraded_url) as session:
+        totals = session.scalars(select(BookingTotal).order_by(BookingTotal.date))
+
+        assert [(total.status, total.booking_count, total.subtotal) for total in totals] == [
+            ("completed", 1, 1100),
+            ("requested", 1, 1100),
+        ]
 
 
 def test_upgrade_takes_assignment_time_from_events():

@@ -31,6 +31,16 @@ def test_week_counts_uncancelled_bookings_and_sums_completed_subtotals(
     }
 
 
+def test_rescheduled_booking_counts_in_its_new_week(admin, booking, set_clock):
+    schedule = {"date": "2027-01-27", "slot": "morning"}
+    admin.fetch_json("POST", f"/bookings/{booking['id']}/reschedule", schedule)
+    set_clock("2027-01-25T04:30Z")
+
+    weeks = admin.fetch_json("GET", "/admin/overview")["weeks"]
+
+    assert [week["bookingCount"] for week in weeks[-2:]] == [0, 1]
+
+
 def test_week_starts_on_monday_in_india(admin, set_clock):
     set_clock("2027-01-10T18:31Z")
 
