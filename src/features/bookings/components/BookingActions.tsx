@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { BookingDetail } from '@/api/generated';
 import { useIsOnline } from '@/lib/connectivity';
-import { Button, Row, Text } from '@/shared/components';
+import { Button, OfflineHint, Row } from '@/shared/components';
 
 import { CancelBookingSheet } from './CancelBookingSheet';
 import { RatingSheet } from './RatingSheet';
@@ -71,11 +71,7 @@ export function BookingActions({ booking }: { booking: BookingDetail }): ReactNo
           />
         )}
       </Row>
-      {canCancel && !isOnline && (
-        <Text variant="detail" color="textMuted" align="center">
-          {t('common.offline.action')}
-        </Text>
-      )}
+      {canCancel && <OfflineHint />}
       {openSheet === 'cancel' && <CancelBookingSheet booking={booking} onClose={closeSheet} />}
       <RatingSheet booking={booking} isOpen={openSheet === 'rating'} onClose={closeSheet} />
     </>
