@@ -8,7 +8,6 @@ from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import date, datetime
-from functools import cached_property
 from typing import Annotated
 from uuid import UUID
 
@@ -44,7 +43,7 @@ class Context:
     now: datetime
     language: Language
 
-    @cached_property
+    @property
     def today(self) -> date:
         return to_business_date(self.now)
 

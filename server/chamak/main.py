@@ -12,6 +12,7 @@ from chamak.adapters import Adapters
 from chamak.core.body_limit import BodyLimitErrorMiddleware
 from chamak.core.error_handlers import ERROR_RESPONSES, register_error_handlers
 from chamak.core.logs import RequestLogMiddleware
+from chamak.core.processes import prestart_process
 from chamak.core.settings import Settings
 from chamak.live.hub import run_hub
 from chamak.routers import ROUTERS
@@ -36,7 +37,11 @@ def get_operation_id(route: APIRoute) -> str:
 async def manage_runtime(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
     await runtime.storage.create_root()
-    async with run_hub(runtime.settings.database_url) as hub, run_scheduler(runtime):
+    async with (
+        run_hub(runtime.settings.database_url) as hub,
+        run_scheduler(runtime),
+        prestart_process(),
+    ):
         app.state.hub = hub
         yield
     await runtime.engine.dispose()
