@@ -19,6 +19,6 @@ async def download_invoice(context: AsCustomerOrAdmin, booking_id: UUID) -> Resp
 
 @router.get("/bookings/{booking_id}/report.pdf")
 async def download_report(context: AsCustomerOrAdmin, booking_id: UUID) -> Response:
-    content = await service.load_report_content(context, booking_id)
+    report = await service.load_report(context, booking_id)
     await context.release_connection()
-    return build_pdf_response(await service.create_report_pdf(content))
+    return build_pdf_response(await service.create_report_pdf(context, report))

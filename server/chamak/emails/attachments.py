@@ -6,7 +6,7 @@ from chamak.accounts.models import Role
 from chamak.bookings.models import Booking
 from chamak.context import Context, UserContext
 from chamak.documents.responses import PdfFile
-from chamak.documents.service import create_invoice_pdf, create_report_pdf, load_report_content
+from chamak.documents.service import create_invoice_pdf, create_report_pdf, load_report
 from chamak.emails.models import EmailType
 from chamak.invoices.reading import get_invoice
 
@@ -27,5 +27,5 @@ async def render_attachments(
     invoice = await get_invoice(reader, booking_id)
     files = [await create_invoice_pdf(invoice)] if invoice.number else []
     if email_type is EmailType.BOOKING_COMPLETED:
-        files.append(await create_report_pdf(await load_report_content(reader, booking_id)))
+        files.append(await create_report_pdf(reader, await load_report(reader, booking_id)))
     return files
