@@ -106,7 +106,7 @@ describe('speed', () => {
 
     await renderApp({ path: 'home' });
 
-    expect(await screen.findByText(/Thu 14 Jan, 7–11 am/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Thu 14 Jan, 7–\u206011 am/)).toBeOnTheScreen();
     expect(screen.getByText('Shop roof')).toBeOnTheScreen();
     expect(screen.getByText('Use soft water')).toBeOnTheScreen();
   });

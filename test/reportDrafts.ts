@@ -7,7 +7,7 @@ import { queryClient } from '@/lib/queryCache';
 import { mockRoute, setServerReachable } from './api';
 import { fillField, pressControl, renderApp } from './renderApp';
 
-export const REPORT_PATH = 'jobs/booking-1/report';
+const REPORT_PATH = 'jobs/booking-1/report';
 
 export async function openReport(options = {}) {
   const app = await renderApp({ path: REPORT_PATH, user: { role: 'provider' }, ...options });

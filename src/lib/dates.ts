@@ -5,27 +5,43 @@
 import 'dayjs/locale/hi';
 
 import dayjs, { type Dayjs } from 'dayjs';
+import updateLocale from 'dayjs/plugin/updateLocale';
 import utc from 'dayjs/plugin/utc';
 
+import { preventWrapping } from './format';
 import { getLanguage, i18n } from './i18n';
 
 dayjs.extend(utc);
+dayjs.extend(updateLocale);
+// dayjs misspells Thursday.
+dayjs.updateLocale('hi', {
+  weekdays: ['रविवार', 'सोमवार', 'मंगलवार', 'बुधवार', 'गुरुवार', 'शुक्रवार', 'शनिवार'],
+  weekdaysShort: ['रवि', 'सोम', 'मंगल', 'बुध', 'गुरु', 'शुक्र', 'शनि'],
+});
 
 const INDIA_OFFSET_MINUTES = 330;
 const DATE_FORMAT = 'YYYY-MM-DD';
 
-const DATE_PATTERNS = {
+const ENGLISH_PATTERNS = {
   day: 'D',
   weekday: 'ddd',
   weekdayLong: 'dddd',
   month: 'MMM',
   monthLong: 'MMMM',
-  short: 'D MMM',
-  shortWithWeekday: 'ddd D MMM',
-  long: 'D MMMM',
-  longWithWeekday: 'dddd, D MMMM',
-  withYear: 'D MMM YYYY',
-} as const;
+  short: preventWrapping('D MMM'),
+  shortWithWeekday: preventWrapping('ddd D MMM'),
+  long: preventWrapping('D MMMM'),
+  longWithWeekday: `dddd, ${preventWrapping('D MMMM')}`,
+  withYear: preventWrapping('D MMM YYYY'),
+};
+
+// Hindi does not abbreviate a month that follows a day.
+const HINDI_PATTERNS = {
+  ...ENGLISH_PATTERNS,
+  short: preventWrapping('D MMMM'),
+  shortWithWeekday: preventWrapping('ddd D MMMM'),
+  withYear: preventWrapping('D MMMM YYYY'),
+};
 
 type Instant = string | number;
 
@@ -54,8 +70,10 @@ export function countDaysUntil(date: string): number {
   return dayjs.utc(date).diff(dayjs.utc(getToday()), 'day');
 }
 
-export function formatDate(date: string, pattern: keyof typeof DATE_PATTERNS): string {
-  return dayjs.utc(date).locale(getLanguage()).format(DATE_PATTERNS[pattern]);
+export function formatDate(date: string, pattern: keyof typeof ENGLISH_PATTERNS): string {
+  const language = getLanguage();
+  const patterns = language === 'hi' ? HINDI_PATTERNS : ENGLISH_PATTERNS;
+  return dayjs.utc(date).locale(language).format(patterns[pattern]);
 }
 
 /** "Yesterday", "Today", "Tomorrow", "Thu 14 Jan", or "14 Jan 2026" in another year. */
@@ -76,7 +94,7 @@ function getDayPeriod(hour: number): 'early' | 'morning' | 'afternoon' | 'evenin
 }
 
 function addDayPeriod(time: string, hour: number): string {
-  return i18n.t(`common.dates.${getDayPeriod(hour)}`, { time });
+  return i18n.t(`common.dates.${getDayPeriod(hour)}`, { time: preventWrapping(time) });
 }
 
 function parseTimeOfDay(timeOfDay: string): { text: string; hour: number } {

@@ -14,7 +14,7 @@ export function normalizeNumericText(text: string): string {
     .replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO));
 }
 
-export function isMobileNumber(text: string): boolean {
+function isMobileNumber(text: string): boolean {
   return /^(\+?91|0091|0)?[6-9]\d{9}$/.test(normalizeNumericText(text).replace(/[-().]/g, ''));
 }
 

@@ -9,15 +9,15 @@ it.each([
 });
 
 it('keeps the decimals of a capacity', () => {
-  expect(formatCapacity(1200.125)).toBe('1,200.125 kW');
+  expect(formatCapacity(1200.125)).toBe('1,200.125\u00A0kW');
 });
 
 it('splits a mobile number into two groups', () => {
-  expect(formatPhone('9876543210')).toBe('98765 43210');
+  expect(formatPhone('9876543210')).toBe('98765\u00A043210');
 });
 
-it('leaves a formatted landline number unchanged', () => {
-  expect(formatPhone('080 2345 6789')).toBe('080 2345 6789');
+it('keeps the groups of a formatted landline number', () => {
+  expect(formatPhone('080 2345 6789')).toBe('080\u00A02345\u00A06789');
 });
 
 it('skips absent parts when joining', () => {

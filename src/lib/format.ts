@@ -1,6 +1,11 @@
 const numberFormat = new Intl.NumberFormat('en-IN', { maximumFractionDigits: 3 });
 const paiseFormat = new Intl.NumberFormat('en-IN', { minimumFractionDigits: 2 });
 
+/** Keeps `text` on one line, with no-break spaces and a word joiner after each dash. */
+export function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00A0').replaceAll('–', '–\u2060');
+}
+
 /** Uses Indian digit grouping: 12,34,567. */
 export function formatNumber(value: number): string {
   return numberFormat.format(value);
@@ -15,7 +20,7 @@ export function formatPaise(paise: number): string {
 }
 
 export function formatCapacity(capacityKw: number): string {
-  return `${formatNumber(capacityKw)} kW`;
+  return preventWrapping(`${formatNumber(capacityKw)} kW`);
 }
 
 /** The server stores a mobile number as 10 digits, and any other number already formatted. */
@@ -24,7 +29,9 @@ export function isStoredMobileNumber(phone: string): boolean {
 }
 
 export function formatPhone(phone: string): string {
-  return isStoredMobileNumber(phone) ? `${phone.slice(0, 5)} ${phone.slice(5)}` : phone;
+  return preventWrapping(
+    isStoredMobileNumber(phone) ? `${phone.slice(0, 5)} ${phone.slice(5)}` : phone,
+  );
 }
 
 /** Joins the present parts with a middle dot. */

@@ -10,7 +10,7 @@ export interface Period {
 
 export const PERIOD_PRESETS = ['thisMonth', 'lastMonth', 'thisYear', 'lastYear'] as const;
 
-export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
+type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
 // dayjs counts months from 0, and India's financial year starts in April.
 const APRIL_INDEX = 3;

@@ -14,7 +14,7 @@ function serializeForm(body: unknown): FormData {
   return form;
 }
 
-export interface MultipartOptions {
+interface MultipartOptions {
   bodySerializer: typeof serializeForm;
   headers: Record<string, string>;
   timeout: number;

@@ -15,7 +15,7 @@ function buildSites(count) {
 const DRAFT = { sites: buildSites(3), date: '2027-01-20', siteDates: { 'site-1': '2027-01-14' } };
 
 it('formats differing dates as a range', () => {
-  expect(formatVisitDates(DRAFT)).toBe('14 Jan – 20 Jan');
+  expect(formatVisitDates(DRAFT)).toBe('14\u00A0Jan – 20\u00A0Jan');
 });
 
 it('has no visit dates while one site lacks a date', () => {

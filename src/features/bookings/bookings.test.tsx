@@ -151,7 +151,9 @@ describe('rescheduling', () => {
 
     await pressControl('Save new time');
 
-    expect(await screen.findByText('Moved to Wed 13 Jan · Morning, 7–11 am')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Moved to Wed 13 Jan · Morning, 7–\u206011 am'),
+    ).toBeOnTheScreen();
   });
 
   it('shows a taken slot inline', async () => {

@@ -19,7 +19,7 @@ it('asks a customer without sites to add one', async () => {
 it('shows the next visit with its slot hours', async () => {
   await renderHome({ nextBooking: buildBookingItem() });
 
-  expect(await screen.findByText('Home rooftop · Thu 14 Jan, 7–11 am')).toBeOnTheScreen();
+  expect(await screen.findByText('Home rooftop · Thu 14 Jan, 7–\u206011 am')).toBeOnTheScreen();
 });
 
 it('shows when a reminder is due', async () => {

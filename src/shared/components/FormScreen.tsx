@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -19,6 +19,7 @@ interface FormScreenProps<Input extends FieldValues, Output> {
   saveLabel?: string;
   savedMessage?: string;
   isSaveDisabled?: boolean;
+  scrollRef?: ComponentProps<typeof Screen>['scrollRef'];
   children: ReactNode;
 }
 
@@ -30,6 +31,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   saveLabel,
   savedMessage,
   isSaveDisabled,
+  scrollRef,
   children,
 }: FormScreenProps<Input, Output>): ReactNode {
   const { t } = useTranslation();
@@ -45,6 +47,7 @@ export function FormScreen<Input extends FieldValues, Output>({
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<BackHeader title={title} />}
       footer={
         <>
