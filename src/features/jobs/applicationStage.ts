@@ -1,10 +1,8 @@
-import type { ProviderProfileResponse, ProviderStatus } from '@/api/generated';
+import type { ProviderProfileResponse } from '@/api/generated';
+import { getReviewState, type ReviewState } from '@/features/providers/reviewState';
 
-export type ApplicationStage = ProviderStatus | 'notApplied' | 'changesPending';
-
-export function getApplicationStage(profile: ProviderProfileResponse | null): ApplicationStage {
-  if (!profile) return 'notApplied';
-  return profile.pendingBusinessName || profile.pendingIdDocumentId
-    ? 'changesPending'
-    : profile.status;
+export function getApplicationStage(
+  profile: ProviderProfileResponse | null,
+): ReviewState | 'notApplied' {
+  return profile ? getReviewState(profile) : 'notApplied';
 }

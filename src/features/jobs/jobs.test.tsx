@@ -3,7 +3,9 @@ import * as Linking from 'expo-linking';
 
 import { mockRoute } from '@test/api';
 import { buildJob, buildOwnProfile, mockProviderReads } from '@test/factories/jobs';
+import { PICKED_PHOTO } from '@test/fakeAdapters';
 import { fillField, goOffline, pressControl, renderApp } from '@test/renderApp';
+import { killApp } from '@test/reportDrafts';
 
 function openProviderApp(path, reads) {
   mockProviderReads(reads);
@@ -34,6 +36,32 @@ describe('application', () => {
       pincodes: ['560001', '560002'],
       idDocumentId: 'document-2',
     });
+  });
+
+  it('sends the same ID photo again after a failed upload', async () => {
+    const failure = [500, { code: 'internal_error', message: 'Something went wrong.' }];
+    mockRoute('POST /uploads', { id: 'document-2' }).mockReturnValueOnce(failure);
+    await openProviderApp('application', { profile: null });
+    await pressControl('Add ID photo');
+    await pressControl('Take a photo');
+
+    await pressControl('Try again');
+
+    expect(await screen.findByText('Replace photo')).toBeOnTheScreen();
+  });
+
+  it('resumes with the text and the photo after Android killed the app behind the camera', async () => {
+    mockRoute('POST /uploads', { id: 'document-2' });
+    const { adapters } = await openProviderApp('application', { profile: null });
+    await fillField('Business name', 'Deccan Solar');
+    await pressControl('Add ID photo');
+    killApp();
+    adapters.photoPicker.recoverPendingPhoto.mockResolvedValueOnce(PICKED_PHOTO);
+
+    await renderApp({ path: 'jobs', user: { role: 'provider' }, adapters });
+
+    expect(await screen.findByText('Replace photo')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Business name')).toHaveDisplayValue('Deccan Solar');
   });
 
   it('shows the reason for a rejection instead of the jobs', async () => {

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { mockRefusal, mockRoute, setServerReachable } from '@test/api';
 import { buildJob, mockProviderReads } from '@test/factories/jobs';
@@ -41,6 +42,18 @@ it('lists everything that is missing', async () => {
   expect(screen.getByText('Answer every checklist item')).toBeOnTheScreen();
   expect(screen.getByText('Describe the issue that you marked in the checklist')).toBeOnTheScreen();
   expect(screen.getByText('Write a note about the visit')).toBeOnTheScreen();
+});
+
+it('announces what is missing', async () => {
+  await openReport();
+  await fillReport();
+  await fillField('Notes', '');
+
+  await pressControl('Complete');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Write a note about the visit',
+  );
 });
 
 it('starts an assigned job before it sends the report', async () => {

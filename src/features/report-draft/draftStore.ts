@@ -15,7 +15,7 @@ import {
   type ReportDraft,
 } from './draft';
 
-export interface PhotoTarget {
+interface PhotoTarget {
   job: DraftJob;
   stage: PhotoStage;
 }

@@ -1,11 +1,14 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useIsMutating } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useMutation } from '@tanstack/react-query';
+import { useImperativeHandle, useRef, type ReactNode } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
+import type { LocalFile } from '@/adapters/types';
 import type { ProviderProfileResponse } from '@/api/generated';
 import { isPincode } from '@/lib/fieldSchemas';
+import { uploadFile } from '@/lib/uploads';
 import { Card, FormScreen, FormTextField, Notice } from '@/shared/components';
 
 import {
@@ -16,7 +19,8 @@ import {
   type ApplicationValues,
 } from '../applicationSchema';
 import { getApplicationStage } from '../applicationStage';
-import { ID_UPLOAD_MUTATION_KEY, IdDocumentField } from './IdDocumentField';
+import { IdDocumentField } from './IdDocumentField';
+import { useApplicationBackup } from '../hooks/useApplicationBackup';
 import { useSaveOwnProfile } from '../hooks/useOwnProfile';
 
 function StageNotice({ profile }: { profile: ProviderProfileResponse | null }): ReactNode {
@@ -42,7 +46,20 @@ export function ApplicationForm(props: { profile: ProviderProfileResponse | null
   const pincodeCount = splitPincodes(useWatch({ control, name: 'pincodes' })).filter(
     isPincode,
   ).length;
-  const isUploading = useIsMutating({ mutationKey: ID_UPLOAD_MUTATION_KEY }) > 0;
+  const { field: idField, fieldState: idFieldState } = useController({
+    control,
+    name: 'idDocumentId',
+  });
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  // The form focuses its first invalid field. This last one has no input, so it scrolls instead.
+  useImperativeHandle(idField.ref, () => ({
+    focus: () => scrollRef.current?.scrollToEnd({ animated: false }),
+  }));
+  const upload = useMutation({
+    mutationFn: (file: LocalFile) => uploadFile(file, 'id_document'),
+    onSuccess: (id) => idField.onChange(id),
+  });
+  const updateBackup = useApplicationBackup(form, upload.mutate);
   const { mutateAsync: saveProfile } = useSaveOwnProfile();
   const isVerified = profile?.status === 'verified';
 
@@ -50,10 +67,11 @@ export function ApplicationForm(props: { profile: ProviderProfileResponse | null
     <FormScreen
       title={t('jobs.application.title')}
       form={form}
+      scrollRef={scrollRef}
       onSave={saveProfile}
       saveLabel={t(isVerified ? 'common.save' : 'jobs.application.submit')}
       savedMessage={t(isVerified ? 'common.saved' : 'jobs.application.sent')}
-      isSaveDisabled={isUploading}
+      isSaveDisabled={upload.isPending}
     >
       <StageNotice profile={profile} />
       <Card>
@@ -87,16 +105,11 @@ export function ApplicationForm(props: { profile: ProviderProfileResponse | null
         />
       </Card>
       <Card>
-        <Controller
-          control={control}
-          name="idDocumentId"
-          render={({ field, fieldState }) => (
-            <IdDocumentField
-              uploadId={field.value}
-              error={fieldState.error?.message}
-              onChange={field.onChange}
-            />
-          )}
+        <IdDocumentField
+          uploadId={idField.value}
+          error={idFieldState.error?.message}
+          upload={upload}
+          onPickerToggle={updateBackup}
         />
       </Card>
     </FormScreen>

@@ -11,33 +11,13 @@ import {
   Chip,
   Divider,
   EmptyState,
-  ListRow,
   Notice,
   Row,
   Text,
   ValueRow,
 } from '@/shared/components';
 
-const STEPS = [
-  { name: 'apply', icon: 'document-text-outline' },
-  { name: 'review', icon: 'shield-checkmark-outline' },
-  { name: 'work', icon: 'briefcase-outline' },
-] as const;
-
-export function ApplicationInvitation(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <EmptyState title={t('jobs.invitation.title')} message={t('jobs.invitation.message')}>
-      <Card>
-        {STEPS.map(({ name, icon }) => (
-          <ListRow key={name} icon={icon} title={t(`jobs.invitation.${name}`)} />
-        ))}
-      </Card>
-    </EmptyState>
-  );
-}
-
-/** Takes the place of the jobs while an application is pending or rejected. */
+/** Replaces the jobs while an application is pending or rejected. */
 export function ApplicationStatus({ profile }: { profile: ProviderProfileResponse }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,34 +6,40 @@ import { StyleSheet } from 'react-native';
 import type { LocalFile } from '@/adapters/types';
 import { getErrorMessage } from '@/lib/errors';
 import { radii } from '@/lib/theme';
-import { uploadFile } from '@/lib/uploads';
-import { Button, Column, Field, PhotoSourceSheet, Text, UploadImage } from '@/shared/components';
-
-export const ID_UPLOAD_MUTATION_KEY = ['id-document-upload'];
+import {
+  Button,
+  Column,
+  Field,
+  Notice,
+  PhotoSourceSheet,
+  Text,
+  UploadImage,
+} from '@/shared/components';
 
 interface IdDocumentFieldProps {
   /** Empty until a document is uploaded. */
   uploadId: string;
   error: string | undefined;
-  onChange: (uploadId: string) => void;
+  upload: UseMutationResult<string, Error, LocalFile>;
+  onPickerToggle: (isOpen: boolean) => void;
 }
 
-export function IdDocumentField({ uploadId, error, onChange }: IdDocumentFieldProps): ReactNode {
+export function IdDocumentField({
+  uploadId,
+  error,
+  upload,
+  onPickerToggle,
+}: IdDocumentFieldProps): ReactNode {
   const { t } = useTranslation();
   const [isPicking, setIsPicking] = useState(false);
-  const upload = useMutation({
-    mutationKey: ID_UPLOAD_MUTATION_KEY,
-    mutationFn: (file: LocalFile) => uploadFile(file, 'id_document'),
-    onSuccess: (id) => onChange(id),
-  });
+  const togglePicker = (isOpen: boolean): void => {
+    setIsPicking(isOpen);
+    onPickerToggle(isOpen);
+  };
   const label = t('jobs.application.document');
 
   return (
-    <Field
-      label={label}
-      hint={t('jobs.application.documentPrivacy')}
-      error={upload.error ? getErrorMessage(upload.error) : error}
-    >
+    <Field label={label} hint={t('jobs.application.documentPrivacy')} error={error}>
       <Column>
         <Text color="textSecondary">{t('jobs.application.documentHelp')}</Text>
         {uploadId ? (
@@ -45,6 +51,16 @@ export function IdDocumentField({ uploadId, error, onChange }: IdDocumentFieldPr
             style={styles.preview}
           />
         ) : null}
+        {upload.isError && (
+          <Notice tone="danger" message={getErrorMessage(upload.error)}>
+            <Button
+              requiresConnection
+              variant="link"
+              label={t('common.tryAgain')}
+              onPress={() => upload.mutate(upload.variables)}
+            />
+          </Notice>
+        )}
         <Button
           compact
           requiresConnection
@@ -52,14 +68,14 @@ export function IdDocumentField({ uploadId, error, onChange }: IdDocumentFieldPr
           icon="camera-outline"
           label={t(uploadId ? 'jobs.application.replaceDocument' : 'jobs.application.addDocument')}
           loading={upload.isPending}
-          onPress={() => setIsPicking(true)}
+          onPress={() => togglePicker(true)}
         />
       </Column>
       {isPicking && (
         <PhotoSourceSheet
           title={label}
           onPick={upload.mutate}
-          onClose={() => setIsPicking(false)}
+          onClose={() => togglePicker(false)}
         />
       )}
     </Field>

@@ -6,7 +6,7 @@ import { cacheBooking } from '@/features/bookings/hooks/useBooking';
 import { useApiMutation } from '@/lib/queries';
 import { BOOKING_TOPICS } from '@/lib/queryCache';
 import { showToast } from '@/lib/toast';
-import { ConfirmSheet, Field, FilterChip, Row, TextField } from '@/shared/components';
+import { ChipGroup, ConfirmSheet, Field, TextField } from '@/shared/components';
 
 const MAX_NOTE_LENGTH = 500;
 
@@ -44,16 +44,15 @@ export function IncidentSheet(props: { bookingId: string; onClose: () => void })
         label={t('jobs.incident.reason')}
         error={wasSubmitted && !reason ? t('jobs.incident.reasonRequired') : undefined}
       >
-        <Row wrap gap="sm" role="radiogroup" aria-label={t('jobs.incident.reason')}>
-          {Object.values(IncidentReason).map((value) => (
-            <FilterChip
-              key={value}
-              label={t(`jobs.incident.reasons.${value}`)}
-              selected={value === reason}
-              onPress={() => setReason(value)}
-            />
-          ))}
-        </Row>
+        <ChipGroup
+          label={t('jobs.incident.reason')}
+          options={Object.values(IncidentReason).map((value) => ({
+            value,
+            label: t(`jobs.incident.reasons.${value}`),
+          }))}
+          value={reason}
+          onChange={setReason}
+        />
       </Field>
       <TextField
         multiline

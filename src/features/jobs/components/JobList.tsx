@@ -9,7 +9,7 @@ import { UnsentReports } from '@/features/report-draft/components/UnsentReports'
 import { useUnsentDrafts } from '@/features/report-draft/hooks/useDrafts';
 import { countDaysUntil, formatRelativeDate } from '@/lib/dates';
 import { formatNumber, joinParts } from '@/lib/format';
-import { queryClient } from '@/lib/queryCache';
+import { refetchActiveQueries } from '@/lib/queryCache';
 import {
   Button,
   EmptyState,
@@ -101,7 +101,7 @@ export function JobList({ profile }: { profile: ProviderProfileResponse }): Reac
     <ListScreen header={<ProviderHeader profile={profile} />}>
       <PagedList
         query={query}
-        onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+        onRefresh={refetchActiveQueries}
         getKey={(job) => job.id}
         renderItem={renderJob}
         header={

@@ -8,7 +8,6 @@ import { BookingTimeline } from '@/features/bookings/components/BookingTimeline'
 import { ReportView } from '@/features/bookings/components/ReportView';
 import { ServiceScope } from '@/features/bookings/components/ServiceScope';
 import { useBooking } from '@/features/bookings/hooks/useBooking';
-import { useMarkAssignmentOpened } from '@/features/queue/hooks/useMarkAssignmentOpened';
 import type { ScreenProps } from '@/navigation/routes';
 import {
   BackHeader,
@@ -24,8 +23,10 @@ import {
 
 import { CustomerRating } from '../components/CustomerRating';
 import { JobActions } from '../components/JobActions';
-import { JobSummaryCard, SiteAccessCard } from '../components/JobOverview';
+import { JobSummaryCard } from '../components/JobSummaryCard';
+import { SiteAccessCard } from '../components/SiteAccessCard';
 import { StartButton } from '../components/StartButton';
+import { useMarkAssignmentOpened } from '../hooks/useMarkAssignmentOpened';
 
 function JobContent({ job }: { job: BookingDetail }): ReactNode {
   const { t } = useTranslation();

@@ -6,14 +6,17 @@ import { NotificationBell } from '@/features/notifications/components/Notificati
 import { UnsentReports } from '@/features/report-draft/components/UnsentReports';
 import { Button, QueryContent, Screen, TabHeader } from '@/shared/components';
 
-import { ApplicationInvitation, ApplicationStatus } from '../components/ApplicationStatus';
+import { ApplicationInvitation } from '../components/ApplicationInvitation';
+import { ApplicationStatus } from '../components/ApplicationStatus';
 import { JobList } from '../components/JobList';
+import { useResumeApplication } from '../hooks/useApplicationBackup';
 import { useOwnProfile } from '../hooks/useOwnProfile';
 
 export function JobsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useOwnProfile();
+  useResumeApplication();
   if (query.data?.profile?.status === 'verified') return <JobList profile={query.data.profile} />;
 
   const footer = query.data?.profile === null && (

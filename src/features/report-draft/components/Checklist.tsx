@@ -17,10 +17,11 @@ const ANSWERS = [
 interface ChecklistRowProps {
   item: string;
   answer: boolean | undefined;
+  isInvalid: boolean;
   onAnswer: (isOk: boolean) => void;
 }
 
-function ChecklistRow({ item, answer, onAnswer }: ChecklistRowProps): ReactNode {
+function ChecklistRow({ item, answer, isInvalid, onAnswer }: ChecklistRowProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Row gap="sm" role="radiogroup" aria-label={item}>
@@ -36,6 +37,7 @@ function ChecklistRow({ item, answer, onAnswer }: ChecklistRowProps): ReactNode 
             onPress={() => onAnswer(isOk)}
             style={[
               styles.answer,
+              isInvalid && styles.invalid,
               isSelected && { backgroundColor: tone.fill, borderColor: tone.text },
             ]}
           >
@@ -64,15 +66,16 @@ export function Checklist(props: { draft: ReportDraft; error: string | undefined
           {t('jobs.report.answered', { answered: countAnswers(draft), total: items.length })}
         </Text>
       </Row>
+      <PartError message={props.error} />
       {items.map((item, index) => (
         <ChecklistRow
           key={index}
           item={item}
           answer={draft.answers[index]}
+          isInvalid={Boolean(props.error) && draft.answers[index] === undefined}
           onAnswer={(isOk) => saveAnswer(index, isOk)}
         />
       ))}
-      <PartError message={props.error} />
     </Column>
   );
 }
@@ -88,4 +91,5 @@ const styles = StyleSheet.create({
     borderColor: colors.disabled,
     backgroundColor: colors.disabled,
   },
+  invalid: { borderColor: colors.error },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListRow, Sheet, type IconName } from '@/shared/components';
+import { Button, ListRow, Sheet, useAnnouncement, type IconName } from '@/shared/components';
 
 import type { ReportPart } from '../draft';
 
@@ -15,6 +15,8 @@ const PART_ICONS: Record<ReportPart, IconName> = {
 
 export function MissingPartsSheet(props: { parts: ReportPart[]; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
+  const getMessage = (part: ReportPart): string => t(`jobs.report.missing.${part}`);
+  useAnnouncement(props.parts.map(getMessage).join('. '));
   return (
     <Sheet
       title={t('jobs.report.missingTitle')}
@@ -22,12 +24,7 @@ export function MissingPartsSheet(props: { parts: ReportPart[]; onClose: () => v
       onClose={props.onClose}
     >
       {props.parts.map((part) => (
-        <ListRow
-          key={part}
-          icon={PART_ICONS[part]}
-          tone="warning"
-          title={t(`jobs.report.missing.${part}`)}
-        />
+        <ListRow key={part} icon={PART_ICONS[part]} tone="warning" title={getMessage(part)} />
       ))}
     </Sheet>
   );

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { BookingStatus } from '@/api/generated';
 import { cacheBooking } from '@/features/bookings/hooks/useBooking';
@@ -16,7 +17,7 @@ import { showToast } from '@/lib/toast';
 import { BackHeader, Button, ErrorNotice, Notice, Screen, Text } from '@/shared/components';
 
 import { completeJob } from '../completeJob';
-import { isDraftEmpty, listMissingParts, type ReportDraft } from '../draft';
+import { isDraftEmpty, listMissingParts, type ReportDraft, type ReportPart } from '../draft';
 import { deleteDraft, useDraftStore } from '../draftStore';
 import { DiscardDraftButton } from './DiscardDraftButton';
 import { MissingPartsSheet } from './MissingPartsSheet';
@@ -61,6 +62,8 @@ export function ReportForm({ draft, status, ...props }: ReportFormProps): ReactN
   const hasSaveFailed = useDraftStore((state) => state.hasSaveFailed);
   const [openSheet, setOpenSheet] = useState<'missingParts' | 'earlyStart' | null>(null);
   const [showsErrors, setShowsErrors] = useState(false);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const partOffsets = useRef(new Map<ReportPart, number>());
   const needsStart = status !== 'in_progress';
   const completion = useApiMutation(() => completeJob(job, needsStart), {
     invalidates: BOOKING_TOPICS,
@@ -84,6 +87,14 @@ export function ReportForm({ draft, status, ...props }: ReportFormProps): ReactN
     else completion.mutate();
   };
 
+  const showErrors = (): void => {
+    const [firstPart] = missingParts;
+    setOpenSheet(null);
+    setShowsErrors(true);
+    const y = firstPart && partOffsets.current.get(firstPart);
+    scrollRef.current?.scrollTo({ y, animated: false });
+  };
+
   const footer = closedReason ? (
     <ClosedJobFooter draft={draft} reason={closedReason} />
   ) : (
@@ -103,20 +114,21 @@ export function ReportForm({ draft, status, ...props }: ReportFormProps): ReactN
       header={<BackHeader title={t('jobs.report.title')} />}
       offlineMessage={hasSaveFailed ? undefined : t('jobs.report.offlineBanner')}
       footer={footer}
+      scrollRef={scrollRef}
     >
       <Text variant="detail" color="textMuted" align="center">
-        {joinParts(job.siteName, job.serviceName, job.reference)}
+        {joinParts(job.siteName, job.serviceName)}
       </Text>
-      <ReportFields draft={draft} invalidParts={showsErrors ? missingParts : []} />
+      <ReportFields
+        draft={draft}
+        invalidParts={showsErrors ? missingParts : []}
+        onCardLayout={(parts, offset) =>
+          parts.forEach((part) => partOffsets.current.set(part, offset))
+        }
+      />
       {!isDraftEmpty(draft) && <DiscardDraftButton bookingId={job.id} />}
       {openSheet === 'missingParts' && (
-        <MissingPartsSheet
-          parts={missingParts}
-          onClose={() => {
-            setOpenSheet(null);
-            setShowsErrors(true);
-          }}
-        />
+        <MissingPartsSheet parts={missingParts} onClose={showErrors} />
       )}
       {openSheet === 'earlyStart' && (
         <EarlyStartSheet

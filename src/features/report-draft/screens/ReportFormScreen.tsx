@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useBooking } from '@/features/bookings/hooks/useBooking';
 import type { ScreenProps } from '@/navigation/routes';
-import { BackHeader, isNotFound, QueryFallback, Screen } from '@/shared/components';
+import { isNotFound, ScreenFallback } from '@/shared/components';
 
 import { ReportForm, type ClosedReason } from '../components/ReportForm';
 import { createEmptyDraft, toDraftJob } from '../draft';
@@ -27,11 +27,7 @@ export function ReportFormScreen({ route, navigation }: ScreenProps<'ReportForm'
   }, [isAccepted, bookingId, navigation]);
 
   if (!drafts || !job || isAccepted) {
-    return (
-      <Screen header={<BackHeader title={t('jobs.report.title')} />}>
-        <QueryFallback query={query} />
-      </Screen>
-    );
+    return <ScreenFallback title={t('jobs.report.title')} query={query} />;
   }
 
   let closedReason: ClosedReason | undefined;

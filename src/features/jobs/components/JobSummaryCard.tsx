@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { BookingDetail, SiteAccess } from '@/api/generated';
+import type { BookingDetail } from '@/api/generated';
 import { StatusChip } from '@/features/bookings/components/StatusChip';
 import { useSlotHours } from '@/features/bookings/hooks/useSlotHours';
 import { formatDate } from '@/lib/dates';
-import { formatCapacity, formatNumber, formatPhone, joinParts } from '@/lib/format';
+import { formatCapacity, formatNumber, joinParts } from '@/lib/format';
 import { colors } from '@/lib/theme';
-import { Card, Column, Divider, Icon, ListRow, Overline, Row, Text } from '@/shared/components';
-
-import { SiteActions } from './SiteActions';
+import { Card, Column, Divider, Icon, Overline, Row, Text } from '@/shared/components';
 
 export function JobSummaryCard({ job }: { job: BookingDetail }): ReactNode {
   const { t } = useTranslation();
@@ -24,9 +22,9 @@ export function JobSummaryCard({ job }: { job: BookingDetail }): ReactNode {
         <Text role="heading" variant="heading" color="white">
           {job.serviceName}
         </Text>
-        <Text color="textMutedOnDark">
+        <Text color="textMutedOnDark">{job.siteName}</Text>
+        <Text variant="detail" color="textMutedOnDark">
           {joinParts(
-            job.siteName,
             formatCapacity(job.capacityKw),
             t('jobs.detail.panels', {
               count: job.panelCount,
@@ -47,27 +45,6 @@ export function JobSummaryCard({ job }: { job: BookingDetail }): ReactNode {
           </Text>
         </Column>
       </Row>
-    </Card>
-  );
-}
-
-export function SiteAccessCard(props: { access: SiteAccess; pincode: string }): ReactNode {
-  const { t } = useTranslation();
-  const { address, contactName, contactPhone, accessNotes } = props.access;
-  return (
-    <Card>
-      <ListRow icon="location-outline" title={address} subtitle={props.pincode} />
-      {contactName ? (
-        <ListRow
-          icon="person-outline"
-          title={contactName}
-          subtitle={contactPhone && formatPhone(contactPhone)}
-        />
-      ) : null}
-      {accessNotes ? (
-        <ListRow icon="key-outline" title={t('jobs.detail.accessNotes')} subtitle={accessNotes} />
-      ) : null}
-      <SiteActions {...props} />
     </Card>
   );
 }
