@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ContentType } from '@/api/generated';
 import { formatDate, toBusinessDate } from '@/lib/dates';
+import { joinParts } from '@/lib/format';
 import { colors, radii, spacing } from '@/lib/theme';
 import { Column, Overline, Row, Text } from '@/shared/components';
 
@@ -47,10 +48,10 @@ interface ArticleProps {
 
 export function Article({ type, title, body, publishedAt, cover }: ArticleProps): ReactNode {
   const { t } = useTranslation();
-  const details = [
+  const details = joinParts(
     publishedAt && formatDate(toBusinessDate(publishedAt), 'withYear'),
     t('learn.readingTime', { minutes: estimateReadingMinutes(body) }),
-  ];
+  );
   return (
     <Column>
       {cover ? <View style={styles.cover}>{cover}</View> : null}
@@ -60,7 +61,7 @@ export function Article({ type, title, body, publishedAt, cover }: ArticleProps)
           {title}
         </Text>
         <Text variant="detail" color="textMuted">
-          {details.filter(Boolean).join(' · ')}
+          {details}
         </Text>
       </Column>
       {parseArticle(body).map((block, index) => (

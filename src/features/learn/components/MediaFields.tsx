@@ -42,7 +42,7 @@ export function useIsUploadingMedia(): boolean {
 
 /** Uploads a picked file at once, and stores its id in the form field `name`. */
 function useMediaUpload(
-  { control }: MediaFieldProps,
+  control: Control<ContentFormValues>,
   name: 'thumbnailId' | 'videoId',
 ): MediaUpload {
   const { field, fieldState } = useController({ control, name });
@@ -60,9 +60,9 @@ function useMediaUpload(
   };
 }
 
-export function ThumbnailField(props: MediaFieldProps): ReactNode {
+export function ThumbnailField({ control }: MediaFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { uploadId, isUploading, error, upload, remove } = useMediaUpload(props, 'thumbnailId');
+  const { uploadId, isUploading, error, upload, remove } = useMediaUpload(control, 'thumbnailId');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = t('learn.editor.thumbnail');
   return (
@@ -96,15 +96,15 @@ export function ThumbnailField(props: MediaFieldProps): ReactNode {
   );
 }
 
-export function VideoField(props: MediaFieldProps): ReactNode {
+export function VideoField({ control }: MediaFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { uploadId, isUploading, error, upload, remove } = useMediaUpload(props, 'videoId');
+  const { uploadId, isUploading, error, upload, remove } = useMediaUpload(control, 'videoId');
 
-  const pickVideo = async (): Promise<void> => {
-    const file = await getAdapters().files.pickFile(['video/mp4']);
+  const picking = useMutation({
+    mutationFn: () => getAdapters().files.pickFile(['video/mp4']),
     // The server checks the content of a part that is declared as a video.
-    if (file) upload({ ...file, mimeType: 'video/mp4' });
-  };
+    onSuccess: (file) => file && upload({ ...file, mimeType: 'video/mp4' }),
+  });
 
   if (uploadId) {
     return (
@@ -126,7 +126,11 @@ export function VideoField(props: MediaFieldProps): ReactNode {
   }
   return (
     <>
-      <Field label={t('learn.editor.video')} hint={t('learn.editor.videoHint')} error={error}>
+      <Field
+        label={t('learn.editor.video')}
+        hint={t('learn.editor.videoHint')}
+        error={picking.error ? getErrorMessage(picking.error) : error}
+      >
         <Button
           compact
           requiresConnection
@@ -134,11 +138,11 @@ export function VideoField(props: MediaFieldProps): ReactNode {
           icon="cloud-upload-outline"
           label={t(isUploading ? 'learn.editor.uploading' : 'learn.editor.uploadVideo')}
           loading={isUploading}
-          onPress={pickVideo}
+          onPress={picking.mutate}
         />
       </Field>
       <FormTextField
-        control={props.control}
+        control={control}
         name="videoUrl"
         label={t('learn.editor.videoUrl')}
         hint={t('learn.editor.videoUrlHint')}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getMediaPreview, Language } from '@/api/generated';
 import { LANGUAGE_NAMES } from '@/features/auth/language';
+import { getLanguage } from '@/lib/i18n';
 import { useApiQuery } from '@/lib/queries';
 import { colors, radii } from '@/lib/theme';
 import {
@@ -62,7 +63,7 @@ function VideoPreview(props: { values: ContentFormValues; poster: ReactNode }): 
 export function PreviewSheet(props: { values: ContentFormValues; onClose: () => void }): ReactNode {
   const { values, onClose } = props;
   const { t } = useTranslation();
-  const [language, setLanguage] = useState<Language>('en');
+  const [language, setLanguage] = useState<Language>(getLanguage);
   const isHindi = language === 'hi';
   const title =
     (isHindi && values.titleHi.trim()) || values.title.trim() || t('learn.editor.untitled');

@@ -28,7 +28,9 @@ export function ReelPage({ reel, height, isCurrent, isMuted }: ReelPageProps): R
   const [isCaptionExpanded, setIsCaptionExpanded] = useState(false);
   const poster = reel.thumbUrl && (
     <Image
-      source={resolveThumbnailUrl(reel.thumbUrl)}
+      source={resolveMediaUrl(reel.thumbUrl)}
+      placeholder={resolveThumbnailUrl(reel.thumbUrl)}
+      placeholderContentFit="cover"
       accessibilityLabel=""
       style={StyleSheet.absoluteFill}
     />

@@ -39,7 +39,6 @@ export function ReelTile({ reel }: { reel: ContentResponse }): ReactNode {
           style={StyleSheet.absoluteFill}
         />
       )}
-      <PlayBadge />
       <LinearGradient
         colors={[colors.transparent, colors.photoOverlay, colors.cardDark]}
         locations={[0, 0.4, 1]}
@@ -49,6 +48,7 @@ export function ReelTile({ reel }: { reel: ContentResponse }): ReactNode {
           {reel.title}
         </Text>
       </LinearGradient>
+      <PlayBadge />
     </Touchable>
   );
 }

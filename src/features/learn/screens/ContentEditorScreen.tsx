@@ -13,9 +13,9 @@ import {
   Button,
   ErrorNotice,
   IconButton,
-  QueryFallback,
   Row,
   Screen,
+  ScreenFallback,
 } from '@/shared/components';
 import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
 
@@ -45,7 +45,7 @@ function ContentEditor({ content }: { content?: AdminContentResponse }): ReactNo
   const isUploading = useIsUploadingMedia();
   const discardGuard = useDiscardGuard(isDirty || isUploading);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
-  const labels = content?.publishedAt ? 'published' : 'draft';
+  const status = content?.publishedAt ? 'published' : 'draft';
 
   const closeEditor = (message: string): void => {
     showToast(message);
@@ -54,7 +54,7 @@ function ContentEditor({ content }: { content?: AdminContentResponse }): ReactNo
   };
 
   const renderSaveButton = (isPublished: boolean): ReactNode => {
-    const action = `learn.editor.actions.${labels}.${isPublished ? 'publish' : 'hide'}` as const;
+    const action = `learn.editor.actions.${status}.${isPublished ? 'publish' : 'hide'}` as const;
     const isSaving = saving.isPending && saving.variables.isPublished === isPublished;
     return (
       <Button
@@ -115,11 +115,7 @@ function StoredContentEditor({ contentId }: { contentId: string }): ReactNode {
   const { t } = useTranslation();
   const query = useAdminContent(contentId);
   if (query.data) return <ContentEditor content={query.data} />;
-  return (
-    <Screen header={<BackHeader title={t('learn.editor.editTitle')} />}>
-      <QueryFallback query={query} />
-    </Screen>
-  );
+  return <ScreenFallback title={t('learn.editor.editTitle')} query={query} />;
 }
 
 export function ContentEditorScreen({ route }: ScreenProps<'ContentEditor'>): ReactNode {

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { AdminContentResponse } from '@/api/generated';
 import { formatRelativeDate, toBusinessDate } from '@/lib/dates';
+import { getLanguage } from '@/lib/i18n';
 import { spacing } from '@/lib/theme';
 import type { ScreenProps } from '@/navigation/routes';
 import {
@@ -21,16 +22,21 @@ import {
 } from '@/shared/components';
 import { useDebouncedValue } from '@/shared/hooks/useDebouncedValue';
 
-import { ContentRow } from '../components/ContentCard';
+import { ContentRow } from '../components/ContentRow';
 import { useAdminContentList } from '../hooks/useAdminContent';
 
 const FILTERS = ['all', 'published', 'draft'] as const;
 
 function AdminContentRow(props: { content: AdminContentResponse; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { type, title, thumbnailId, publishedAt, updatedAt } = props.content;
+  const { type, title, titleHi, thumbnailId, publishedAt, updatedAt } = props.content;
   return (
-    <ContentRow type={type} title={title} thumbnailId={thumbnailId} onPress={props.onPress}>
+    <ContentRow
+      type={type}
+      title={getLanguage() === 'hi' && titleHi ? titleHi : title}
+      thumbnailId={thumbnailId}
+      onPress={props.onPress}
+    >
       <Row wrap gap="sm" style={styles.status}>
         <Chip
           tone={publishedAt ? 'success' : 'neutral'}
@@ -50,6 +56,11 @@ export function ContentListScreen({ navigation }: ScreenProps<'ContentList'>): R
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
   const query = useAdminContentList({ status: filter === 'all' ? undefined : filter, search });
+
+  const resetFilters = (): void => {
+    setFilter('all');
+    setSearchText('');
+  };
 
   const header = (
     <Column>
@@ -75,7 +86,9 @@ export function ContentListScreen({ navigation }: ScreenProps<'ContentList'>): R
         icon="search-outline"
         title={t('learn.noMatch.title')}
         message={t('learn.noMatch.message')}
-      />
+      >
+        <Button variant="secondary" label={t('learn.showAll')} onPress={resetFilters} />
+      </EmptyState>
     ) : (
       <EmptyState title={t('learn.admin.emptyTitle')} message={t('learn.admin.emptyMessage')} />
     );

@@ -12,6 +12,7 @@ import {
   SearchField,
   TabHeader,
 } from '@/shared/components';
+import { useAndroidBack } from '@/shared/hooks/useAndroidBack';
 import { useDebouncedValue } from '@/shared/hooks/useDebouncedValue';
 
 import { CardFeed, MixedFeed, ReelGrid } from '../components/Feeds';
@@ -65,6 +66,7 @@ export function LearnScreen(): ReactNode {
   const [searchText, setSearchText] = useState<string | null>(null);
   const search = useDebouncedValue(searchText?.trim() ?? '');
   const isSearchOpen = searchText !== null;
+  useAndroidBack(isSearchOpen ? () => setSearchText(null) : undefined);
 
   const resetFilters = (): void => {
     setFilter('all');

@@ -9,7 +9,7 @@ import { cleaningIntervalSchema } from '@/features/sites/siteSchema';
 import { createSubmitHandler } from '@/lib/forms';
 import { useApiMutation } from '@/lib/queries';
 import { showToast } from '@/lib/toast';
-import { Button, ErrorNotice, FilterChip, FormTextField, Row, Sheet } from '@/shared/components';
+import { Button, ChipGroup, ErrorNotice, FormTextField, Sheet } from '@/shared/components';
 
 const COMMON_INTERVAL_DAYS = [15, 30, 60, 90, 180];
 
@@ -60,18 +60,15 @@ export function IntervalSheet({ site, onClose }: IntervalSheetProps): ReactNode 
         keyboardType="number-pad"
         maxLength={3}
       />
-      <Row wrap gap="sm" role="radiogroup" aria-label={t('notifications.reminders.presets')}>
-        {COMMON_INTERVAL_DAYS.map((days) => (
-          <FilterChip
-            key={days}
-            label={t('notifications.reminders.dayCount', { days })}
-            selected={intervalText === String(days)}
-            onPress={() =>
-              form.setValue('cleaningIntervalDays', String(days), { shouldValidate: true })
-            }
-          />
-        ))}
-      </Row>
+      <ChipGroup
+        label={t('notifications.reminders.presets')}
+        options={COMMON_INTERVAL_DAYS.map((days) => ({
+          value: String(days),
+          label: t('notifications.reminders.dayCount', { days }),
+        }))}
+        value={intervalText}
+        onChange={(text) => form.setValue('cleaningIntervalDays', text, { shouldValidate: true })}
+      />
     </Sheet>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { OfflinePrefetch } from './OfflinePrefetch';
-import { useLiveSocket, usePushes } from '../hooks/useLiveUpdates';
+import { useLiveSocket } from '../hooks/useLiveSocket';
+import { usePushes } from '../hooks/usePushes';
 
 /** Draws nothing. Mount it once the navigator is ready, so that a tap can open its subject. */
 export function LiveUpdates(): ReactNode {
