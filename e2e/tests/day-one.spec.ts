@@ -32,16 +32,19 @@ async function saveBusinessDetails(page) {
   await fillField(page, 'Support email', 'help@example.com');
   await fillField(page, 'Accounts email', 'accounts@example.com');
   await pressControl(page, 'Save');
-  await expect(getVisibleText(page, '1 of 5 done')).toBeVisible();
+  await expect(getVisibleText(page, '1 of 3 done')).toBeVisible();
 }
 
 async function priceCleaning(page) {
-  await pressControl(page, /Price panel cleaning/);
+  await pressControl(page, /Price your first service/);
+  await pressControl(page, /Panel cleaning/);
   await fillField(page, 'Base price', '500');
   await fillField(page, 'Price per kW', '100');
   await expect(getVisibleText(page, '₹944')).toBeVisible();
   await pressControl(page, 'Save');
-  await expect(getVisibleText(page, '2 of 5 done')).toBeVisible();
+  await expect(getVisibleText(page, '₹500 + ₹100 per kW')).toBeVisible();
+  await pressControl(page, 'Back');
+  await expect(getVisibleText(page, '2 of 3 done')).toBeVisible();
 }
 
 async function approveApplicant(page, applicant) {

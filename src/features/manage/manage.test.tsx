@@ -52,7 +52,7 @@ describe('Manage tab', () => {
 
     await renderAsAdmin('manage');
 
-    expect(await screen.findByText('1 of 5 done')).toBeOnTheScreen();
+    expect(await screen.findByText('1 of 3 done')).toBeOnTheScreen();
   });
 
   it('gives each bar of the chart its figures as a label', async () => {

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
+import { BackHandler } from 'react-native';
 
 import { buildPage, mockRefusal, mockRoute } from '@test/api';
 import { buildAdminBooking, buildCandidate, buildQueueItem } from '@test/factories/dispatch';
@@ -75,7 +76,7 @@ describe('queue', () => {
 
   it('extends a search without results to all bookings', async () => {
     const listQueue = await renderQueue([]);
-    await fillField('Reference, name, phone or pincode', ' Riya ');
+    await fillField('Ref, name, phone, pincode', ' Riya ');
 
     await pressControl('Search all bookings');
 
@@ -90,6 +91,17 @@ describe('queue', () => {
     await pressControl(/Select all/);
 
     expect(screen.getByRole('button', { name: 'Assign 2 bookings' })).toBeOnTheScreen();
+  });
+
+  it('clears the selection on Android’s back button', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderQueue();
+    await pressControl('Select BK-7Q4M2', 'checkbox');
+    const [, pressBack] = addListener.mock.lastCall;
+
+    act(() => void pressBack());
+
+    expect(screen.getByRole('checkbox')).not.toBeChecked();
   });
 
   it('reports the result of each booking in a batch', async () => {

@@ -118,8 +118,9 @@ export function PaymentCard({ bookingId }: { bookingId: string }): ReactNode {
   const { role } = useSession();
   const query = usePayment(bookingId);
   const payment = query.data;
-  if (!payment)
+  if (!payment) {
     return query.isLoading ? <SkeletonCards count={1} /> : <RefreshFailure query={query} />;
+  }
 
   const { method, paidOn } = payment;
   const amount = formatRupees(payment.total);

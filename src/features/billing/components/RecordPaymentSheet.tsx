@@ -7,11 +7,10 @@ import { addDays, formatRelativeDate, getToday } from '@/lib/dates';
 import { showToast } from '@/lib/toast';
 import {
   Button,
+  ChipGroup,
   ErrorNotice,
   Field,
-  FilterChip,
   ListRow,
-  Row,
   Sheet,
   TextField,
 } from '@/shared/components';
@@ -77,16 +76,15 @@ export function RecordPaymentSheet({
       footer={footer}
     >
       <Field label={t('billing.payment.method')}>
-        <Row wrap gap="sm">
-          {Object.values(PaymentMethod).map((value) => (
-            <FilterChip
-              key={value}
-              label={t(`billing.methods.${value}`)}
-              selected={value === method}
-              onPress={() => setMethod(value)}
-            />
-          ))}
-        </Row>
+        <ChipGroup
+          label={t('billing.payment.method')}
+          options={Object.values(PaymentMethod).map((value) => ({
+            value,
+            label: t(`billing.methods.${value}`),
+          }))}
+          value={method}
+          onChange={setMethod}
+        />
       </Field>
       <ListRow
         icon="calendar-outline"

@@ -2,13 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BookingDetail } from '@/api/generated';
+import { useIsOnline } from '@/lib/connectivity';
 import { useShareFile } from '@/lib/downloads';
-import { Button, ErrorNotice, IconButton, Sheet } from '@/shared/components';
+import { Button, ErrorNotice, IconButton, OfflineHint, Sheet } from '@/shared/components';
 
 import { describeInvoicePdf, describeReportPdf } from '../documents';
 
 export function ShareDocumentsButton({ booking }: { booking: BookingDetail }): ReactNode {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const [isOpen, setIsOpen] = useState(false);
   const shareReport = useShareFile();
   const shareInvoice = useShareFile();
@@ -28,7 +30,7 @@ export function ShareDocumentsButton({ booking }: { booking: BookingDetail }): R
         >
           <ErrorNotice error={shareReport.error ?? shareInvoice.error} />
           <Button
-            requiresConnection
+            disabled={!isOnline}
             variant="secondary"
             icon="document-text-outline"
             label={t('billing.share.report')}
@@ -36,13 +38,14 @@ export function ShareDocumentsButton({ booking }: { booking: BookingDetail }): R
             onPress={() => shareReport.mutate(describeReportPdf(booking.id, booking.reference))}
           />
           <Button
-            requiresConnection
+            disabled={!isOnline}
             variant="secondary"
             icon="receipt-outline"
             label={t('billing.invoice.heading')}
             loading={shareInvoice.isPending}
             onPress={() => shareInvoice.mutate(describeInvoicePdf(booking.id, booking.reference))}
           />
+          <OfflineHint />
         </Sheet>
       )}
     </>

@@ -23,10 +23,6 @@ import { useDebouncedValue } from '@/shared/hooks/useDebouncedValue';
 import { RecordPaymentSheet } from '../components/RecordPaymentSheet';
 import { useUnpaidBookings } from '../hooks/usePayment';
 
-function describeDebt(booking: UnpaidBooking): string {
-  return joinParts(formatRupees(booking.amountDue), booking.reference);
-}
-
 function UnpaidCard({
   booking,
   onRecord,
@@ -41,8 +37,8 @@ function UnpaidCard({
       <ListRow
         icon="receipt-outline"
         tone="warning"
-        title={describeDebt(booking)}
-        subtitle={joinParts(booking.customerName, booking.siteName)}
+        title={formatRupees(booking.amountDue)}
+        subtitle={joinParts(booking.reference, booking.customerName, booking.siteName)}
         onPress={() => navigation.navigate('AdminBooking', { bookingId: booking.bookingId })}
       />
       <Divider />
@@ -87,6 +83,7 @@ export function UnpaidBookingsScreen(): ReactNode {
         empty={
           <EmptyState
             icon={search ? 'search-outline' : 'checkmark-done-outline'}
+            tone={search ? 'tint' : 'success'}
             title={t(search ? 'billing.unpaid.noMatchTitle' : 'billing.unpaid.emptyTitle')}
             message={t(search ? 'billing.unpaid.noMatchMessage' : 'billing.unpaid.emptyMessage')}
           />
@@ -95,7 +92,7 @@ export function UnpaidBookingsScreen(): ReactNode {
       {selectedBooking && (
         <RecordPaymentSheet
           bookingId={selectedBooking.bookingId}
-          subtitle={describeDebt(selectedBooking)}
+          subtitle={joinParts(formatRupees(selectedBooking.amountDue), selectedBooking.reference)}
           onClose={() => setSelectedBooking(null)}
         />
       )}

@@ -5,14 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Quote } from '@/api/generated';
 import { QuoteBreakdown } from '@/features/bookings/components/QuoteBreakdown';
 import { formatCapacity } from '@/lib/format';
-import {
-  ErrorNotice,
-  FilterChip,
-  Row,
-  SectionHeader,
-  SkeletonCards,
-  Text,
-} from '@/shared/components';
+import { ChipGroup, ErrorNotice, SectionHeader, SkeletonCards, Text } from '@/shared/components';
 import { useDebouncedValue } from '@/shared/hooks/useDebouncedValue';
 
 import { useExampleQuote } from '../hooks/useCatalogue';
@@ -46,16 +39,12 @@ export function ExampleQuote({
   return (
     <>
       <SectionHeader title={t('manage.service.example')} />
-      <Row wrap gap="sm" role="radiogroup" aria-label={t('manage.service.exampleSize')}>
-        {EXAMPLE_CAPACITIES_KW.map((value) => (
-          <FilterChip
-            key={value}
-            label={formatCapacity(value)}
-            selected={value === capacityKw}
-            onPress={() => setCapacityKw(value)}
-          />
-        ))}
-      </Row>
+      <ChipGroup
+        label={t('manage.service.exampleSize')}
+        options={EXAMPLE_CAPACITIES_KW.map((value) => ({ value, label: formatCapacity(value) }))}
+        value={capacityKw}
+        onChange={setCapacityKw}
+      />
       {prices ? (
         <ServerQuote prices={prices} capacityKw={capacityKw} />
       ) : (

@@ -1,34 +1,46 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FilterChip, QueryContent, Row, SkeletonCards } from '@/shared/components';
+import { ChipGroup, Column, RefreshFailure, SkeletonBlock } from '@/shared/components';
 
 import { WeeklyChart, type ChartMetric } from './WeeklyChart';
 import { useOverview } from '../hooks/useOverview';
 
 const METRICS: ChartMetric[] = ['revenue', 'bookingCount'];
 
+function OverviewSkeleton(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column accessible role="progressbar" aria-label={t('common.loading')}>
+      <SkeletonBlock width="55%" height={40} />
+      <SkeletonBlock height={290} />
+    </Column>
+  );
+}
+
+/** A failure takes only one notice, because the rest of the screen works without the chart. */
 export function OverviewSection(): ReactNode {
   const { t } = useTranslation();
-  const overview = useOverview();
-  const [selectedMetric, setSelectedMetric] = useState<ChartMetric>('revenue');
+  const query = useOverview();
+  const [metric, setMetric] = useState<ChartMetric>('revenue');
+  if (query.isLoading) return <OverviewSkeleton />;
   return (
-    <QueryContent query={overview} skeleton={<SkeletonCards count={1} />}>
-      {({ weeks }) => (
+    <>
+      <RefreshFailure query={query} />
+      {query.data && (
         <>
-          <Row gap="sm" role="radiogroup" aria-label={t('manage.overview.metricLabel')}>
-            {METRICS.map((metric) => (
-              <FilterChip
-                key={metric}
-                label={t(`manage.overview.metrics.${metric}`)}
-                selected={metric === selectedMetric}
-                onPress={() => setSelectedMetric(metric)}
-              />
-            ))}
-          </Row>
-          <WeeklyChart weeks={weeks} metric={selectedMetric} />
+          <ChipGroup
+            label={t('manage.overview.metricLabel')}
+            options={METRICS.map((value) => ({
+              value,
+              label: t(`manage.overview.metrics.${value}`),
+            }))}
+            value={metric}
+            onChange={setMetric}
+          />
+          <WeeklyChart weeks={query.data.weeks} metric={metric} />
         </>
       )}
-    </QueryContent>
+    </>
   );
 }

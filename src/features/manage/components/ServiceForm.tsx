@@ -9,13 +9,13 @@ import {
   Card,
   Column,
   FormChipsField,
+  FormScreen,
   FormTextField,
   Row,
   SectionHeader,
   SwitchRow,
   Text,
 } from '@/shared/components';
-import { FormScreen } from '@/shared/components/FormScreen';
 
 import { ExampleQuote } from './ExampleQuote';
 import { useSaveService } from '../hooks/useCatalogue';

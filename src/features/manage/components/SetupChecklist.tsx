@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ServiceKind, type SetupStatus } from '@/api/generated';
-import { SERVICE_ICONS } from '@/features/bookings/serviceIcons';
+import type { SetupStatus } from '@/api/generated';
 import { Card, Chip, Column, ListRow, Overline, Text, type IconName } from '@/shared/components';
 
 interface SetupStep {
@@ -25,13 +24,13 @@ function useSetupSteps(status: SetupStatus): SetupStep[] {
       isDone: status.hasBusiness,
       open: () => navigation.navigate('BusinessDetails'),
     },
-    ...Object.values(ServiceKind).map((kind) => ({
-      title: t(`manage.setup.price.${kind}`),
-      hint: t('manage.setup.priceHint'),
-      icon: SERVICE_ICONS[kind],
-      isDone: status.activeServiceKinds.includes(kind),
-      open: () => navigation.navigate('ServiceEditor', { kind }),
-    })),
+    {
+      title: t('manage.setup.service'),
+      hint: t('manage.setup.serviceHint'),
+      icon: 'pricetags-outline',
+      isDone: status.activeServiceKinds.length > 0,
+      open: () => navigation.navigate('Catalogue'),
+    },
     {
       title: t('manage.setup.provider'),
       hint: t('manage.setup.providerHint'),

@@ -6,16 +6,17 @@ import Svg, { Rect } from 'react-native-svg';
 import type { WeekTotals } from '@/api/generated';
 import { addDays, formatDate } from '@/lib/dates';
 import { formatNumber, formatRupees } from '@/lib/format';
-import { colors, sizes, spacing } from '@/lib/theme';
+import { colors, radii, sizes, spacing } from '@/lib/theme';
 import {
   Card,
   Column,
   Divider,
-  IconButton,
+  Icon,
   Overline,
   Row,
   Text,
   Touchable,
+  type IconName,
 } from '@/shared/components';
 
 export type ChartMetric = 'revenue' | 'bookingCount';
@@ -29,15 +30,40 @@ function formatWeek({ startDate }: WeekTotals): string {
   return `${formatDate(startDate, 'short')} – ${formatDate(addDays(startDate, 6), 'short')}`;
 }
 
+function formatMonth(week: WeekTotals | undefined): string | undefined {
+  return week && formatDate(week.startDate, 'month');
+}
+
+interface WeekArrowProps {
+  icon: IconName;
+  label: string;
+  disabled: boolean;
+  onPress: () => void;
+}
+
+function WeekArrow({ icon, label, disabled, onPress }: WeekArrowProps): ReactNode {
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.arrow, !disabled && styles.enabledArrow]}
+    >
+      <Icon name={icon} color={disabled ? colors.fieldOutline : colors.white} />
+    </Touchable>
+  );
+}
+
 interface WeekBarProps {
   week: WeekTotals;
+  startsMonth: boolean;
   /** From 0 to 1, relative to the tallest bar. */
   heightRatio: number;
   selected: boolean;
   onPress: () => void;
 }
 
-function WeekBar({ week, heightRatio, selected, onPress }: WeekBarProps): ReactNode {
+function WeekBar({ week, startsMonth, heightRatio, selected, onPress }: WeekBarProps): ReactNode {
   const { t } = useTranslation();
   const height = Math.max(MIN_BAR_HEIGHT, PLOT_HEIGHT * heightRatio);
   const label = t('manage.overview.barLabel', {
@@ -68,7 +94,8 @@ function WeekBar({ week, heightRatio, selected, onPress }: WeekBarProps): ReactN
         align="center"
         maxFontSizeMultiplier={1.1}
       >
-        {`${formatDate(week.startDate, 'day')}\n${formatDate(week.startDate, 'month')}`}
+        {formatDate(week.startDate, 'day')}
+        {startsMonth && `\n${formatMonth(week)}`}
       </Text>
     </Touchable>
   );
@@ -91,7 +118,7 @@ export function WeeklyChart({
 
   return (
     <Card dark>
-      <Row gap="none" align="flex-start">
+      <Row gap="sm">
         <Column accessible fill gap="none" aria-live="polite">
           <Overline
             dark
@@ -103,26 +130,30 @@ export function WeeklyChart({
             {metric === 'revenue' ? formatRupees(revenue) : formatNumber(bookingCount)}
           </Text>
         </Column>
-        <IconButton
-          variant="overlay"
+        <WeekArrow
           icon="chevron-back"
           label={t('manage.overview.previous')}
           disabled={selectedIndex === 0}
           onPress={() => setSelectedIndex(selectedIndex - 1)}
         />
-        <IconButton
-          variant="overlay"
+        <WeekArrow
           icon="chevron-forward"
           label={t('manage.overview.next')}
           disabled={selectedIndex === lastIndex}
           onPress={() => setSelectedIndex(selectedIndex + 1)}
         />
       </Row>
-      <Row gap="none" role="radiogroup" aria-label={t('manage.overview.chartLabel')}>
+      <Row
+        gap="none"
+        align="stretch"
+        role="radiogroup"
+        aria-label={t('manage.overview.chartLabel')}
+      >
         {weeks.map((week, index) => (
           <WeekBar
             key={week.startDate}
             week={week}
+            startsMonth={formatMonth(week) !== formatMonth(weeks[index - 1])}
             heightRatio={week[metric] / maxValue}
             selected={index === selectedIndex}
             onPress={() => setSelectedIndex(index)}
@@ -141,5 +172,15 @@ export function WeeklyChart({
 }
 
 const styles = StyleSheet.create({
+  arrow: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: colors.dividerOnDark,
+  },
+  enabledArrow: { backgroundColor: colors.dividerOnDark },
   bar: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', gap: spacing.sm },
 });

@@ -4,11 +4,16 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { State, type BusinessDetails } from '@/api/generated';
-import { Card, FormSelectField, FormTextField, SectionHeader } from '@/shared/components';
-import { FormScreen } from '@/shared/components/FormScreen';
+import {
+  Card,
+  FormScreen,
+  FormSelectField,
+  FormTextField,
+  ScreenFallback,
+  SectionHeader,
+} from '@/shared/components';
 
 import { businessSchema, type BusinessValues } from '../businessSchema';
-import { EditorFallback } from '../components/EditorFallback';
 import { useBusiness, useSaveBusiness } from '../hooks/useBusiness';
 
 const EMPTY_VALUES = {
@@ -124,6 +129,6 @@ function BusinessForm({ business }: { business: BusinessDetails | null }): React
 export function BusinessDetailsScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useBusiness();
-  if (!query.data) return <EditorFallback title={t('manage.business.title')} query={query} />;
+  if (!query.data) return <ScreenFallback title={t('manage.business.title')} query={query} />;
   return <BusinessForm business={query.data.business} />;
 }

@@ -6,7 +6,6 @@ import { ServiceKind, type EditableService, type ServiceTemplate } from '@/api/g
 import { SERVICE_ICONS } from '@/features/bookings/serviceIcons';
 import { formatRupees } from '@/lib/format';
 import { getLanguage } from '@/lib/i18n';
-import type { ScreenProps } from '@/navigation/routes';
 import {
   BackHeader,
   Card,
@@ -14,11 +13,11 @@ import {
   Divider,
   IconButton,
   ListRow,
-  OptionSheet,
   Overline,
   QueryContent,
   Row,
   Screen,
+  Sheet,
   Text,
 } from '@/shared/components';
 
@@ -73,7 +72,7 @@ function UnusedTemplates({ services, templates }: Catalogue): ReactNode {
             key={template.kind}
             icon={SERVICE_ICONS[template.kind]}
             title={getServiceName(template)}
-            subtitle={t('manage.setup.priceHint')}
+            subtitle={t('manage.catalogue.templateHint')}
             onPress={() => navigation.navigate('ServiceEditor', { kind: template.kind })}
           />
         ))}
@@ -82,7 +81,28 @@ function UnusedTemplates({ services, templates }: Catalogue): ReactNode {
   );
 }
 
-export function CatalogueScreen({ navigation }: ScreenProps<'Catalogue'>): ReactNode {
+function ServiceKindSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openEditor = (kind: ServiceKind): void => {
+    onClose();
+    navigation.navigate('ServiceEditor', { kind });
+  };
+  return (
+    <Sheet title={t('manage.catalogue.chooseKind')} onClose={onClose}>
+      {Object.values(ServiceKind).map((kind) => (
+        <ListRow
+          key={kind}
+          icon={SERVICE_ICONS[kind]}
+          title={t(`common.serviceKinds.${kind}`)}
+          onPress={() => openEditor(kind)}
+        />
+      ))}
+    </Sheet>
+  );
+}
+
+export function CatalogueScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useCatalogue();
   const [isChoosingKind, setIsChoosingKind] = useState(false);
@@ -112,18 +132,7 @@ export function CatalogueScreen({ navigation }: ScreenProps<'Catalogue'>): React
           </>
         )}
       </QueryContent>
-      {isChoosingKind && (
-        <OptionSheet<ServiceKind>
-          title={t('manage.catalogue.chooseKind')}
-          options={Object.values(ServiceKind).map((value) => ({
-            value,
-            label: t(`common.serviceKinds.${value}`),
-          }))}
-          value={undefined}
-          onSelect={(kind) => navigation.navigate('ServiceEditor', { kind })}
-          onClose={() => setIsChoosingKind(false)}
-        />
-      )}
+      {isChoosingKind && <ServiceKindSheet onClose={() => setIsChoosingKind(false)} />}
     </Screen>
   );
 }

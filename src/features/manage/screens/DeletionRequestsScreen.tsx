@@ -65,8 +65,6 @@ function RequestCard({
   return (
     <Card>
       <ListRow
-        icon="person-remove-outline"
-        tone="neutral"
         title={account}
         subtitle={joinParts(
           t(`common.roles.${request.role}`),
@@ -76,7 +74,7 @@ function RequestCard({
       <Divider />
       <Row>
         <Text variant="detailStrong" color="textSecondary" fill>
-          {t('manage.deletions.purgeOn', { date: formatDate(request.purgeDate, 'long') })}
+          {t('manage.deletions.purgeOn', { date: formatDate(request.purgeDate, 'short') })}
         </Text>
         <Button
           compact

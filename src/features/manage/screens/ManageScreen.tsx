@@ -51,7 +51,7 @@ export function ManageScreen(): ReactNode {
         />
         <ListRow
           icon="play-circle-outline"
-          title={t('manage.content.title')}
+          title={t('learn.admin.title')}
           subtitle={t('manage.content.hint')}
           onPress={() => navigation.navigate('ContentList')}
         />

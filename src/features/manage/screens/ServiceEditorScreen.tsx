@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/navigation/routes';
-import { BackHeader, Button, EmptyState, Screen } from '@/shared/components';
+import { BackHeader, Button, EmptyState, Screen, ScreenFallback } from '@/shared/components';
 
-import { EditorFallback } from '../components/EditorFallback';
 import { ServiceForm } from '../components/ServiceForm';
 import { useCatalogue } from '../hooks/useCatalogue';
 
@@ -17,7 +16,7 @@ export function ServiceEditorScreen({
   // A deep link without a query string has no params.
   const { serviceId, kind = 'cleaning' } = route.params ?? {};
   const title = t(serviceId ? 'manage.service.editTitle' : 'manage.service.newTitle');
-  if (!query.data) return <EditorFallback title={title} query={query} />;
+  if (!query.data) return <ScreenFallback title={title} query={query} />;
 
   const source = serviceId
     ? query.data.services.find((service) => service.id === serviceId)

@@ -4,11 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import type { SlotHoursSettings } from '@/api/generated';
 import { formatTimeOfDay } from '@/lib/dates';
-import { Card, FormSelectField, ListRow, Notice, type Option } from '@/shared/components';
-import { FormScreen } from '@/shared/components/FormScreen';
+import {
+  Card,
+  FormScreen,
+  FormSelectField,
+  ListRow,
+  Notice,
+  ScreenFallback,
+  type Option,
+} from '@/shared/components';
 import { usePublicSettings } from '@/shared/hooks/usePublicSettings';
 
-import { EditorFallback } from '../components/EditorFallback';
 import { useSaveSlotHours } from '../hooks/useBusiness';
 
 const SLOTS = [
@@ -52,6 +58,6 @@ function SlotHoursForm({ slotHours }: { slotHours: SlotHoursSettings }): ReactNo
 export function SlotHoursScreen(): ReactNode {
   const { t } = useTranslation();
   const query = usePublicSettings();
-  if (!query.data) return <EditorFallback title={t('manage.slotHours.title')} query={query} />;
+  if (!query.data) return <ScreenFallback title={t('manage.slotHours.title')} query={query} />;
   return <SlotHoursForm slotHours={query.data.slotHours} />;
 }

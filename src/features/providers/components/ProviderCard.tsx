@@ -5,25 +5,14 @@ import { useTranslation } from 'react-i18next';
 import type { ProviderListItem } from '@/api/generated';
 import { formatTimestamp } from '@/lib/dates';
 import { joinParts } from '@/lib/format';
-import { colors, type Tone } from '@/lib/theme';
-import { Avatar, Card, Chip, Column, Icon, Row, Text } from '@/shared/components';
+import { colors } from '@/lib/theme';
+import { Avatar, Card, Column, Icon, Row, Text } from '@/shared/components';
 
 import { RatingLine } from './RatingLine';
-import { getReviewState, type ReviewState } from '../reviewState';
+import { ReviewStateChip } from './ReviewStateChip';
+import { getReviewState } from '../reviewState';
 
 const LISTED_PINCODE_COUNT = 3;
-
-const STATE_TONES: Record<ReviewState, Tone> = {
-  pending: 'info',
-  changed: 'warning',
-  verified: 'success',
-  rejected: 'danger',
-};
-
-export function ReviewStateChip({ state }: { state: ReviewState }): ReactNode {
-  const { t } = useTranslation();
-  return <Chip label={t(`providers.states.${state}`)} tone={STATE_TONES[state]} />;
-}
 
 export function ProviderCard({ provider }: { provider: ProviderListItem }): ReactNode {
   const { t } = useTranslation();

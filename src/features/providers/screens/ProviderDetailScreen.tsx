@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ProviderDetail } from '@/api/generated';
+import { useIsOnline } from '@/lib/connectivity';
 import { formatTimestamp } from '@/lib/dates';
 import { formatNumber } from '@/lib/format';
 import type { ScreenProps } from '@/navigation/routes';
@@ -15,6 +16,7 @@ import {
   Divider,
   isNotFound,
   Notice,
+  OfflineHint,
   QueryContent,
   Row,
   Screen,
@@ -27,7 +29,7 @@ import {
 import { ContactRow } from '../components/ContactRow';
 import { DecisionSheet, type PendingDecision } from '../components/DecisionSheet';
 import { IdDocument } from '../components/IdDocument';
-import { ReviewStateChip } from '../components/ProviderCard';
+import { ReviewStateChip } from '../components/ReviewStateChip';
 import { useProvider, type Decision } from '../hooks/useProviders';
 import { getReviewState, type ReviewState } from '../reviewState';
 
@@ -102,9 +104,12 @@ function ProviderSections({ provider }: ProviderProps): ReactNode {
         <ContactRow
           icon="person-outline"
           name={provider.contactName}
-          detail={provider.email}
+          detail={t('providers.detail.contact')}
           phone={provider.phone}
         />
+        <Text selectable color="textSecondary">
+          {provider.email}
+        </Text>
         <Divider />
         <ValueRow
           label={t('providers.detail.experience')}
@@ -130,24 +135,28 @@ function ProviderSections({ provider }: ProviderProps): ReactNode {
 
 export function ProviderDetailScreen({ route }: ScreenProps<'ProviderDetail'>): ReactNode {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const query = useProvider(route.params.userId);
   const [pendingDecision, setPendingDecision] = useState<PendingDecision>();
   const provider = isNotFound(query.error) ? undefined : query.data;
   const decisions = provider ? FOOTER_DECISIONS[getReviewState(provider)] : [];
 
   const footer = provider && decisions.length > 0 && (
-    <Row align="flex-start">
-      {decisions.map((decision) => (
-        <Button
-          key={decision}
-          fill
-          requiresConnection
-          variant={decision === decisions.at(-1) ? 'primary' : 'secondary'}
-          label={t(`providers.decisions.${decision}.action`)}
-          onPress={() => setPendingDecision({ decision, provider })}
-        />
-      ))}
-    </Row>
+    <>
+      <Row>
+        {decisions.map((decision) => (
+          <Button
+            key={decision}
+            fill
+            disabled={!isOnline}
+            variant={decision === decisions.at(-1) ? 'primary' : 'secondary'}
+            label={t(`providers.decisions.${decision}.action`)}
+            onPress={() => setPendingDecision({ decision, provider })}
+          />
+        ))}
+      </Row>
+      <OfflineHint />
+    </>
   );
 
   return (

@@ -32,6 +32,8 @@ export function ProvidersScreen(): ReactNode {
     label: joinParts(t(`providers.views.${value}.label`), counts && formatNumber(counts[value])),
   }));
 
+  // Before the first provider, the review list says how to get an applicant.
+  const emptyView = view === 'review' && counts?.verified === 0 ? 'verified' : view;
   const empty = search ? (
     <EmptyState
       icon="search-outline"
@@ -41,8 +43,8 @@ export function ProvidersScreen(): ReactNode {
   ) : (
     <EmptyState
       icon="people-outline"
-      title={t(`providers.views.${view}.emptyTitle`)}
-      message={t(`providers.views.${view}.emptyMessage`)}
+      title={t(`providers.views.${emptyView}.emptyTitle`)}
+      message={t(`providers.views.${emptyView}.emptyMessage`)}
     >
       {view !== 'verified' && Boolean(counts?.verified) && (
         <Button

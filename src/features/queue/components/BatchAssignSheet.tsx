@@ -15,7 +15,8 @@ import {
   useAnnouncement,
 } from '@/shared/components';
 
-import { CandidateCard, SheetChoice } from './CandidateCard';
+import { CandidateCard } from './CandidateCard';
+import { SheetChoice } from './SheetChoice';
 import { useAssignBookings } from '../hooks/useDispatchActions';
 import { useBatchProviders } from '../hooks/useQueue';
 

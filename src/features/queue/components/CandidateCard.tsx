@@ -5,19 +5,11 @@ import { StyleSheet } from 'react-native';
 import type { ProviderCandidate } from '@/api/generated';
 import { VerifiedBadge } from '@/features/bookings/components/VerifiedBadge';
 import { RatingLine } from '@/features/providers/components/RatingLine';
-import { colors } from '@/lib/theme';
-import { Avatar, Chip, ChoiceCard, Column, Row, Text } from '@/shared/components';
+import { Avatar, Chip, Column, Row, Text } from '@/shared/components';
+
+import { SheetChoice } from './SheetChoice';
 
 const BUSY_JOB_COUNT = 2;
-
-/** A choice on a sheet, which has the same colour as a card, needs an outline. */
-export function SheetChoice(props: {
-  selected: boolean;
-  onPress: () => void;
-  children: ReactNode;
-}): ReactNode {
-  return <ChoiceCard {...props} style={[styles.choice, !props.selected && styles.outline]} />;
-}
 
 function LoadChip({ candidate }: { candidate: ProviderCandidate }): ReactNode {
   const { t } = useTranslation();
@@ -49,15 +41,15 @@ export function CandidateCard({ candidate, detail, ...choice }: CandidateCardPro
           </Text>
           <VerifiedBadge />
         </Row>
-        <RatingLine rating={candidate.averageRating} detail={detail} />
+        <Row gap="sm">
+          <Column fill>
+            <RatingLine rating={candidate.averageRating} detail={detail} />
+          </Column>
+          <LoadChip candidate={candidate} />
+        </Row>
       </Column>
-      <LoadChip candidate={candidate} />
     </SheetChoice>
   );
 }
 
-const styles = StyleSheet.create({
-  choice: { flexDirection: 'row', alignItems: 'center', boxShadow: [] },
-  outline: { borderColor: colors.divider },
-  name: { flexShrink: 1 },
-});
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });

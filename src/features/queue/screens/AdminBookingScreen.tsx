@@ -8,6 +8,7 @@ import { QuoteBreakdown } from '@/features/bookings/components/QuoteBreakdown';
 import { ReportView } from '@/features/bookings/components/ReportView';
 import { StatusChip } from '@/features/bookings/components/StatusChip';
 import { useSlotHours } from '@/features/bookings/hooks/useSlotHours';
+import { useIsOnline } from '@/lib/connectivity';
 import { formatDate } from '@/lib/dates';
 import { formatCapacity, joinParts } from '@/lib/format';
 import type { ScreenProps } from '@/navigation/routes';
@@ -18,6 +19,7 @@ import {
   Column,
   ListRow,
   Notice,
+  OfflineHint,
   Overline,
   QueryContent,
   Row,
@@ -29,8 +31,9 @@ import {
 import { getAssignmentBlocker } from '../assignability';
 import { ACTION_SHEETS, type BookingAction } from '../components/BookingActionSheets';
 import { BookingHistory } from '../components/BookingHistory';
-import { PartiesCard, SiteCard } from '../components/BookingParties';
 import { EscalationCard } from '../components/EscalationCard';
+import { PartiesCard } from '../components/PartiesCard';
+import { SiteCard } from '../components/SiteCard';
 import { useAdminBooking } from '../hooks/useQueue';
 
 interface SectionProps {
@@ -70,24 +73,29 @@ function VisitCard({ booking }: { booking: AdminBookingDetail }): ReactNode {
 function ScheduleActions({ booking, onAction }: SectionProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const canAssign = getAssignmentBlocker(booking) === null;
   return (
-    <Row align="flex-start">
-      <Button
-        fill
-        variant={canAssign ? 'secondary' : 'primary'}
-        label={t('queue.booking.reschedule')}
-        onPress={() => navigation.navigate('Reschedule', { bookingId: booking.id })}
-      />
-      {canAssign && (
+    <>
+      <Row>
         <Button
           fill
-          requiresConnection
-          label={t(booking.providerId ? 'queue.assign.reassign' : 'queue.assign.action')}
-          onPress={() => onAction('assign')}
+          disabled={!isOnline}
+          variant={canAssign ? 'secondary' : 'primary'}
+          label={t('queue.booking.reschedule')}
+          onPress={() => navigation.navigate('Reschedule', { bookingId: booking.id })}
         />
-      )}
-    </Row>
+        {canAssign && (
+          <Button
+            fill
+            disabled={!isOnline}
+            label={t(booking.providerId ? 'queue.assign.reassign' : 'queue.assign.action')}
+            onPress={() => onAction('assign')}
+          />
+        )}
+      </Row>
+      <OfflineHint />
+    </>
   );
 }
 

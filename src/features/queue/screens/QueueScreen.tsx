@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { QueueItem } from '@/api/generated';
 import { SetupNotice } from '@/features/manage/components/SetupNotice';
@@ -7,6 +8,7 @@ import { NotificationBell } from '@/features/notifications/components/Notificati
 import { countDaysUntil, formatDate, formatRelativeDate } from '@/lib/dates';
 import { formatNumber, joinParts } from '@/lib/format';
 import { refetchActiveQueries } from '@/lib/queryCache';
+import { sizes, spacing } from '@/lib/theme';
 import {
   Button,
   FilterChips,
@@ -18,6 +20,7 @@ import {
   StatsCard,
   TabHeader,
 } from '@/shared/components';
+import { useAndroidBack } from '@/shared/hooks/useAndroidBack';
 import { useDebouncedValue } from '@/shared/hooks/useDebouncedValue';
 
 import { isReadyToAssign } from '../assignability';
@@ -47,7 +50,7 @@ function DateHeading({ date, onSelect }: { date: string; onSelect?: () => void }
   const isNamedDay = Math.abs(countDaysUntil(date)) <= 1;
   const label = joinParts(formatRelativeDate(date), isNamedDay && formatDate(date, 'short'));
   return (
-    <Row wrap gap="none" justify="space-between">
+    <Row wrap gap="none" justify="space-between" style={styles.dateHeading}>
       <Overline label={label} />
       {onSelect && (
         <Button
@@ -72,14 +75,15 @@ export function QueueScreen(): ReactNode {
   const isSelectable = view === 'to_assign';
   const selection = useBookingSelection(isSelectable ? query.data : []);
   const selectedCount = selection.bookings.length;
+  useAndroidBack(selectedCount > 0 ? selection.clearSelection : undefined);
 
-  const renderBooking = (booking: QueueItem, previous: QueueItem | undefined): ReactNode => {
+  const renderBooking = (booking: QueueItem, previousBooking: QueueItem | undefined): ReactNode => {
     const { date } = booking;
     const canSelectDate =
       isSelectable && query.data?.some((item) => item.date === date && isReadyToAssign(item));
     return (
       <>
-        {date !== previous?.date && (
+        {date !== previousBooking?.date && (
           <DateHeading
             date={date}
             onSelect={canSelectDate ? () => selection.selectDate(date) : undefined}
@@ -144,3 +148,8 @@ export function QueueScreen(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The height is the same with and without the button, whose touch target replaces the row gap.
+  dateHeading: { minHeight: sizes.touchTarget, alignContent: 'center', marginBottom: -spacing.md },
+});

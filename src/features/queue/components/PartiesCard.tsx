@@ -5,12 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { AdminBookingDetail } from '@/api/generated';
 import { ContactRow } from '@/features/providers/components/ContactRow';
 import { formatTimestamp } from '@/lib/dates';
-import { openInMaps } from '@/lib/links';
-import { Button, Card, Divider, ListRow, Notice, Text } from '@/shared/components';
-
-interface BookingProps {
-  booking: AdminBookingDetail;
-}
+import { Card, Divider, Notice } from '@/shared/components';
 
 function OpenedNotice({ openedAt }: { openedAt: string | null }): ReactNode {
   const { t } = useTranslation();
@@ -19,7 +14,7 @@ function OpenedNotice({ openedAt }: { openedAt: string | null }): ReactNode {
   return <Notice tone="success" message={message} />;
 }
 
-export function PartiesCard({ booking }: BookingProps): ReactNode {
+export function PartiesCard({ booking }: { booking: AdminBookingDetail }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { providerId, providerName } = booking;
@@ -48,38 +43,6 @@ export function PartiesCard({ booking }: BookingProps): ReactNode {
         </>
       )}
       {booking.status === 'assigned' && <OpenedNotice openedAt={booking.providerOpenedAt} />}
-    </Card>
-  );
-}
-
-export function SiteCard({ booking }: BookingProps): ReactNode {
-  const { t } = useTranslation();
-  const { siteAccess: access, pincode } = booking;
-  if (!access) return null;
-  const hasOwnContact = access.contactPhone && access.contactPhone !== booking.customerPhone;
-  return (
-    <Card>
-      <ListRow
-        icon="location-outline"
-        title={booking.siteName}
-        subtitle={`${access.address} ${pincode}`}
-      />
-      {access.accessNotes ? <Text color="textSecondary">{access.accessNotes}</Text> : null}
-      {hasOwnContact ? (
-        <ContactRow
-          icon="key-outline"
-          name={access.contactName ?? booking.siteName}
-          detail={t('queue.booking.siteContact')}
-          phone={access.contactPhone}
-        />
-      ) : null}
-      <Button
-        compact
-        variant="secondary"
-        icon="navigate-outline"
-        label={t('queue.booking.openInMaps')}
-        onPress={() => openInMaps({ ...access, pincode })}
-      />
     </Card>
   );
 }
