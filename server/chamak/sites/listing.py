@@ -74,7 +74,7 @@ def get_paginator(site_filter: SiteFilter | None, sort: str, *, has_search: bool
         statement = statement.where(MATCHES_SEARCH)
     if site_filter:
         statement = statement.where(FILTER_CONDITIONS[site_filter])
-    sort_key: list[Any] = [Site.name, Site.id]
+    sort_key: list[Any] = [Site.sort_name, Site.id]
     if sort == "due":
         default_due_date = case((NEEDS_FIRST_VISIT, TODAY), else_=date.max)
         sort_key.insert(0, func.coalesce(SELECT_NEXT_REMINDER.scalar_subquery(), default_due_date))

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Numeric, false
+from sqlalchemy import Computed, ForeignKey, Index, Numeric, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from chamak.core.database import Base
@@ -11,6 +11,11 @@ from chamak.core.idempotency import ClientCreated
 from chamak.core.states import State
 
 CAPACITY_TYPE = Numeric(8, 3)
+# Pads each number to six digits, so that "School 2" sorts before "School 10".
+SORT_NAME = (
+    r"regexp_replace(regexp_replace(lower(name), '[0-9]+', '00000\&', 'g'),"
+    r" '0*([0-9]{6,})', '\1', 'g')"
+)
 
 
 class SiteType(StrEnum):
@@ -31,10 +36,11 @@ class RoofType(StrEnum):
 
 class Site(ClientCreated, Base):
     __tablename__ = "sites"
-    __table_args__ = (Index(None, "owner_id", "name", "id"),)
+    __table_args__ = (Index(None, "owner_id", "sort_name", "id"),)
 
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     name: Mapped[str]
+    sort_name: Mapped[str] = mapped_column(Computed(SORT_NAME, persisted=True), deferred=True)
     type: Mapped[SiteType]
     capacity_kw: Mapped[Decimal] = mapped_column(CAPACITY_TYPE)
     panel_count: Mapped[int]

@@ -88,6 +88,13 @@ def test_later_report_without_issues_clears_site_issues(
     assert list_site_names(customer, filter="issues") == []
 
 
+def test_name_order_compares_numbers_by_value(customer):
+    for name in ("School 10", "school 9", "School 100"):
+        scenarios.create_site(customer, name=name)
+
+    assert list_site_names(customer) == ["school 9", "School 10", "School 100"]
+
+
 def test_due_date_order_continues_across_pages(customer, service, completed_booking):
     booked_site = scenarios.create_site(customer, name="Annexe")
     scenarios.create_booking(customer, booked_site, service, "2027-01-25")
