@@ -136,7 +136,7 @@ test.describe('with the phone in Los Angeles', () => {
     customer,
   }) => {
     const date = getDate(10);
-    const dayAndMonth = `${Number(date.slice(8))} ?${formatDayLabel(date).split(' ')[2].slice(0, 3)}`;
+    const dayAndMonth = `${Number(date.slice(8))}\\s?${formatDayLabel(date).split(' ')[2].slice(0, 3)}`;
     await openScheduleStep(page, customer);
     await pressControl(page, 'Pick a date');
     await page.getByRole('textbox', { name: 'Pick a date' }).fill(date);
