@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { Linking, Modal } from 'react-native';
+import { Linking, Modal, ScrollView, TextInput } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { KeyboardController } from 'react-native-keyboard-controller';
+import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { queryClient } from '@/lib/queryCache';
 import { API_URL, buildPage, mockRoute, stallServer } from '@test/api';
@@ -89,6 +89,16 @@ describe('sheets', () => {
 
     expect(KeyboardController.dismiss).toHaveBeenCalled();
     expect(querySheetTitle()).toBeOnTheScreen();
+  });
+
+  it('scrolls the focused field into view when the keyboard opens', () => {
+    const field = { measureLayout: (_content, onSuccess) => onSuccess(0, 300) };
+    jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce(field);
+    const [, handleKeyboardShow] = KeyboardEvents.addListener.mock.lastCall;
+
+    handleKeyboardShow();
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 268 });
   });
 
   it('closes when its handle is dragged down', async () => {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import Animated, {
@@ -15,6 +15,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { colors, radii, sizes, spacing } from '@/lib/theme';
 
 import { Column } from './Layout';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 const ENTER_DURATION_MS = 200;
@@ -107,14 +108,10 @@ export function Sheet({ title, subtitle, onClose, footer, ...props }: SheetProps
                 </>
               ) : (
                 // The heading scrolls too, which leaves room for a field above a small phone's keyboard.
-                <ScrollView
-                  tabIndex={0}
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={styles.content}
-                >
+                <SheetScrollView>
                   {heading}
                   {props.children}
-                </ScrollView>
+                </SheetScrollView>
               )}
               {footer ? <Column style={styles.section}>{footer}</Column> : null}
             </DraggablePanel>
@@ -146,5 +143,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.textMutedOnDark,
   },
   section: { paddingHorizontal: sizes.gutter },
-  content: { gap: spacing.md, paddingHorizontal: sizes.gutter },
 });
