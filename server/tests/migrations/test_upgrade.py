@@ -1,18 +1,20 @@
 """first_release_data.sql matches revision 0001, and must not change with later revisions."""
 
+from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime
 from pathlib import Path
 
 import psycopg
 import pytest
 from alembic import command
-from sqlalchemy import select
+from sqlalchemy import select, text
 
 from chamak.bookings.models import Booking
 from chamak.bookings.totals import BookingTotal
 from chamak.migrations import build_alembic_config, has_pending_migrations, upgrade_database
 from chamak.reports.models import Report
 from dev.databases import create_temporary_database, open_session
+from tests.concurrency import wait_for_lock_waiters
 
 FIRST_REVISION = "0001"
 FIRST_RELEASE_DATA = Path(__file__).with_name("first_release_data.sql")
@@ -67,14 +69,33 @@ def test_upgrade_takes_assignment_time_from_events():
         assert assigned_at == datetime.fromisoformat("2027-01-10 15:07:05.889499+00")
 
 
+@pytest.mark.parametrize(
+    ("first_statement", "second_statement"),
+    [
+        ("SELECT FROM sites FOR NO KEY UPDATE", "SELECT FROM bookings"),
+        ("UPDATE provider_profiles SET status = 'rejected'", "SELECT FROM bookings"),
+    ],
+)
+def test_upgrade_does_not_deadlock_with_running_request(first_statement, second_statement):
+    with create_temporary_database(FIRST_REVISION) as url, ThreadPoolExecutor(1) as executor:
+        with open_session(url) as request:
+            request.execute(text(first_statement))
+            upgrade = executor.submit(upgrade_database, url)
+            wait_for_lock_waiters(request, 1)
+            request.execute(text(second_statement))
+        upgrade.result()
+
+        assert not has_pending_migrations(url)
+
+
 def test_upgraded_schema_matches_models(upgraded_url):
     """Runs `alembic check`, which raises if a model change has no migration."""
     command.check(build_alembic_config(upgraded_url))
 
 
 def test_newer_schema_needs_no_migration():
-    with create_temporary_database("base") as url:
+    with create_temporary_database(FIRST_REVISION) as url:
         with psycopg.connect(url) as connection:
-            connection.execute("INSERT INTO alembic_version VALUES ('next_release')")
+            connection.execute("UPDATE alembic_version SET version_num = 'next_release'")
 
         assert not has_pending_migrations(url)

@@ -31,8 +31,6 @@ def create_trigram_index(table: str, column: str) -> None:
 
 
 def upgrade() -> None:
-    op.add_column("bookings", sa.Column("assigned_at", sa.DateTime(timezone=True)))
-    op.execute(FILL_ASSIGNED_AT)
     op.add_column(
         "content",
         sa.Column(
@@ -45,3 +43,6 @@ def upgrade() -> None:
     create_trigram_index("content", "search_text")
     create_trigram_index("provider_profiles", "business_name")
     op.execute("ANALYZE content")
+    # Last, because a request that waits for bookings can hold a lock on the other tables.
+    op.add_column("bookings", sa.Column("assigned_at", sa.DateTime(timezone=True)))
+    op.execute(FILL_ASSIGNED_AT)

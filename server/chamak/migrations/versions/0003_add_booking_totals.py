@@ -29,6 +29,8 @@ FILL_TOTALS = """
 
 
 def upgrade() -> None:
+    # First, because its exclusive lock keeps bookings from changing until the totals are filled.
+    op.drop_index("ix_bookings_totals", "bookings")
     op.create_table(
         "booking_totals",
         sa.Column("id", sa.BigInteger(), sa.Identity(), nullable=False),
@@ -40,7 +42,5 @@ def upgrade() -> None:
     )
     op.create_index("ix_booking_totals_date", "booking_totals", ["date"])
     op.execute(CREATE_FUNCTION)
-    # The trigger comes first, because its lock keeps bookings from changing during the fill.
     op.execute(CREATE_TRIGGER)
     op.execute(FILL_TOTALS)
-    op.drop_index("ix_bookings_totals", "bookings")
