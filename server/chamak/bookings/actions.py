@@ -8,7 +8,7 @@ from psycopg.errors import UniqueViolation
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
-from chamak.accounts.models import Role
+from chamak.accounts.models import Role, User
 from chamak.bookings.calendar import check_date_is_bookable, get_change_deadline
 from chamak.bookings.models import UNIQUE_SLOT_INDEX, Booking, BookingEventType, BookingStatus
 from chamak.bookings.schemas import BookingSchedule
@@ -60,6 +60,10 @@ async def assign_booking(context: UserContext, booking: Booking, provider_id: UU
     check_transition(booking, BookingEventType.ASSIGNED)
     if booking.date < context.today:
         raise ConflictError("booking_date_passed")
+    # A role change locks the user row. It therefore either commits before the eligibility check,
+    # or waits and sees this assignment.
+    provider = select(User.id).where(User.id == provider_id)
+    await context.db.execute(provider.with_for_update(read=True, key_share=True))
     # The shared lock makes a concurrent revocation wait, so that it sees this assignment.
     eligible_id = await context.db.scalar(
         select(ProviderProfile.user_id)

@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import bindparam, select
 
 from chamak.bookings.calendar import check_date_is_bookable
-from chamak.bookings.insertion import insert_bookings
+from chamak.bookings.insertion import encode_bytea, insert_bookings
 from chamak.bookings.models import Booking, BookingStatus
 from chamak.bookings.schemas import BookingCreate
 from chamak.bookings.snapshots import copy_service_fields, copy_site_fields
@@ -40,7 +40,7 @@ def build_booking_row(
         **copy_site_fields(site),
         **copy_service_fields(service),
         "id": body.id or uuid4(),
-        "request_digest": rf"\x{compute_request_digest(context.user_id, body).hex()}",
+        "request_digest": encode_bytea(compute_request_digest(context.user_id, body)),
         "customer_id": context.user_id,
         "site_id": site.id,
         "service_id": service.id,
@@ -72,7 +72,10 @@ async def book_free_slot(context: UserContext, body: BookingCreate) -> UUID:
 
 
 async def create_booking(context: UserContext, body: BookingCreate) -> UUID:
-    """A retry is always refused, if only because its id exists, so only a refusal looks for one."""
+    """Look for an earlier attempt only after a refusal, which saves a new booking two queries.
+
+    `book_free_slot` refuses every retry, because `insert_bookings` skips an id that exists.
+    """
     try:
         return await book_free_slot(context, body)
     except DomainError:

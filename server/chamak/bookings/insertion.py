@@ -13,6 +13,7 @@ from chamak.bookings.models import Booking, BookingEvent, BookingEventType
 from chamak.context import UserContext
 from chamak.notifications.booking_events import announce_booking_batch
 
+# A column that a row omits is NULL: a Python-side default does not apply.
 COLUMN_NAMES = [column.name for column in Booking.__table__.c if column.server_default is None]
 
 # The rows are one JSON parameter, which PostgreSQL converts to the table's column types.
@@ -38,6 +39,11 @@ EVENT_VALUES = {
 NEW_EVENTS = insert(BookingEvent).from_select([*EVENT_VALUES], select(*EVENT_VALUES.values())).cte()
 
 INSERT_BOOKINGS = select(aliased(Booking, NEW_BOOKINGS)).add_cte(NEW_EVENTS)
+
+
+def encode_bytea(value: bytes) -> str:
+    """Return `value` in PostgreSQL's hex format, because a JSON row cannot hold bytes."""
+    return rf"\x{value.hex()}"
 
 
 async def insert_bookings(context: UserContext, rows: list[dict[str, Any]]) -> Sequence[Booking]:

@@ -38,9 +38,8 @@ CLAIMED_IDS = (
     .where(tuple_(*GROUP_KEY).in_(SPLIT_GROUPS))
     .with_for_update(skip_locked=True)
 )
-REMOVED = (
-    delete(BookingTotal).where(BookingTotal.id.in_(CLAIMED_IDS)).returning(BookingTotal).cte().c
-)
+DELETE_CLAIMED = delete(BookingTotal).where(BookingTotal.id.in_(CLAIMED_IDS))
+REMOVED = DELETE_CLAIMED.returning(BookingTotal).cte().columns
 MERGE_TOTALS = insert(BookingTotal).from_select(
     ["date", "status", "booking_count", "subtotal"],
     select(
@@ -50,5 +49,6 @@ MERGE_TOTALS = insert(BookingTotal).from_select(
 
 
 async def merge_booking_totals(runtime: Runtime) -> None:
+    """Replace the rows of each date and status with their sum."""
     async with open_context(runtime) as context:
         await context.db.execute(MERGE_TOTALS)

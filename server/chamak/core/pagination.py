@@ -81,7 +81,7 @@ class Paginator:
             .limit(bindparam("row_limit", type_=Integer()))
         )
 
-    def add_condition(self, condition: ColumnElement[bool]) -> "Paginator":
+    def copy_with_condition(self, condition: ColumnElement[bool]) -> "Paginator":
         """Return a copy that pages through only the rows that match `condition`."""
         return Paginator(self.statement.where(condition), self.sort_key, descending=self.descending)
 

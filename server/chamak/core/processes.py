@@ -23,8 +23,13 @@ async def run_in_process(function: Callable[[*Arguments], Result], *args: *Argum
 
 @asynccontextmanager
 async def prestart_process() -> AsyncIterator[None]:
-    """Start one process in the background, so that no request waits seconds for its imports."""
+    """Start one process in the background, so that no request waits seconds for its imports.
+
+    A failure is ignored, because the next `run_in_process` starts another process.
+    """
     task = asyncio.create_task(run_in_process(os.getpid))
-    yield
-    task.cancel()
-    await asyncio.wait([task])
+    try:
+        yield
+    finally:
+        task.cancel()
+        await asyncio.wait([task])

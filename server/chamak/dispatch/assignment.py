@@ -5,7 +5,6 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from chamak.accounts.models import User
 from chamak.bookings import actions
 from chamak.bookings.models import Booking, BookingEventType, BookingStatus
 from chamak.bookings.transitions import apply_transition, check_transition
@@ -30,21 +29,13 @@ async def raise_provider_changed(context: UserContext, booking: Booking) -> NoRe
     raise ConflictError("booking_already_assigned", provider=business_name)
 
 
-async def assign_provider(context: UserContext, booking: Booking, provider_id: UUID) -> None:
-    # A role change locks the user row. It therefore either commits before the eligibility check,
-    # or waits and sees this job.
-    provider = select(User.id).where(User.id == provider_id)
-    await context.db.execute(provider.with_for_update(read=True, key_share=True))
-    await actions.assign_booking(context, booking, provider_id)
-
-
 async def assign_booking(context: UserContext, booking: Booking, body: AssignRequest) -> None:
     """A booking that already has `body.provider_id` is no conflict, so that a retry is safe."""
     check_transition(booking, BookingEventType.ASSIGNED)
     has_expectation = "expected_provider_id" in body.model_fields_set
     if has_expectation and booking.provider_id not in (body.expected_provider_id, body.provider_id):
         await raise_provider_changed(context, booking)
-    await assign_provider(context, booking, body.provider_id)
+    await actions.assign_booking(context, booking, body.provider_id)
 
 
 async def find_best_provider_id(context: UserContext, booking: Booking) -> UUID:
@@ -66,7 +57,7 @@ async def assign_batch_item(
     if booking.provider_id not in (None, provider_id):
         await raise_provider_changed(context, booking)
     provider_id = provider_id or await find_best_provider_id(context, booking)
-    await assign_provider(context, booking, provider_id)
+    await actions.assign_booking(context, booking, provider_id)
     return await get_business_name(context, provider_id)
 
 

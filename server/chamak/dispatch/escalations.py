@@ -65,6 +65,7 @@ SLOT_END = case(
     else_=bindparam("afternoon_end", type_=DateTime(timezone=True)),
 )
 # A provider who was assigned after the end, to replace a no-show, has the rest of the day.
+# `assigned_at` is NULL if a server of the first release assigned the booking during an upgrade.
 HAS_MISSED_SLOT = and_(
     bindparam("now", type_=DateTime(timezone=True)) >= SLOT_END,
     (Booking.assigned_at >= SLOT_END).is_not(True),

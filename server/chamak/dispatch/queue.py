@@ -70,7 +70,8 @@ async def get_queue_counts(context: UserContext) -> QueueCounts:
 async def list_queue(context: UserContext, query: QueueQuery) -> Page[QueueItem]:
     paginator = PAGINATORS[query.view]
     if query.search:
-        paginator = paginator.add_condition(await build_search_condition(context, query.search))
+        condition = await build_search_condition(context, query.search)
+        paginator = paginator.copy_with_condition(condition)
     parameters = await bind_escalations(context)
     rows, next_cursor = await paginator.fetch_page(context.db, query, **parameters)
     items = [QueueItem.model_validate(build_summary_fields(context, row)) for row in rows]

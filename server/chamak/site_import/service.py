@@ -8,7 +8,7 @@ from chamak.live.events import publish_change
 from chamak.site_import.limits import MAX_FILE_MEGABYTES
 from chamak.site_import.parsing import compute_site_key, parse_file
 from chamak.site_import.schemas import ImportedSite, SiteImportResult
-from chamak.sites.listing import build_ownership_condition
+from chamak.sites.listing import IS_OWN_SITE
 from chamak.sites.models import Site
 from chamak.sites.schemas import SiteCreate
 from chamak.uploads.service import check_file_size
@@ -19,10 +19,8 @@ MAX_LISTED_ERRORS = 100
 
 async def list_existing_keys(context: UserContext) -> set[bytes]:
     """Return each site's current key, and the key that it had when it was imported."""
-    statement = select(Site.name, Site.address, Site.pincode, Site.import_key)
-    rows = (
-        await context.db.execute(statement.where(build_ownership_condition(context.user_id)))
-    ).all()
+    statement = select(Site.name, Site.address, Site.pincode, Site.import_key).where(IS_OWN_SITE)
+    rows = (await context.db.execute(statement, context.parameters)).all()
     current_keys = {compute_site_key(row.name, row.address, row.pincode) for row in rows}
     return current_keys | {row.import_key for row in rows if row.import_key}
 

@@ -107,6 +107,21 @@ def test_retry_with_different_body_returns_409(customer, body):
     assert get_refusal(response) == (409, "id_reused")
 
 
+def test_id_of_other_customers_booking_returns_409(other_customer, service, booking):
+    body = build_booking_body(other_customer, create_site(other_customer), service, "2027-01-20")
+
+    response = other_customer.send_request("POST", "/bookings", body | {"id": booking["id"]})
+
+    assert get_refusal(response) == (409, "id_reused")
+
+
+def test_create_booking_copies_text_with_special_characters(admin, customer, site):
+    inclusions = ['Panels, "frames" and {clips}', "NULL", "छत \\ सीढ़ी"]
+    service = create_service(admin, inclusions=inclusions)
+
+    assert create_booking(customer, site, service, "2027-01-20")["inclusions"] == inclusions
+
+
 def test_price_change_leaves_confirmed_quote_unchanged(admin, customer, service, booking):
     admin.fetch_json("PUT", f"/admin/services/{service['id']}", SERVICE_FIELDS | {"basePrice": 900})
 

@@ -1,5 +1,7 @@
 import pytest
+from sqlalchemy import update
 
+from chamak.bookings.models import Booking
 from dev.scenarios import assign_booking, start_booking
 from tests.dispatch.steps import (
     delete_account,
@@ -57,6 +59,15 @@ def test_start_escalates_before_date_in_india(
     start_booking(provider, assigned_booking)
 
     assert list_escalations(admin) == expected
+
+
+def test_no_show_escalates_without_assignment_time(admin, assigned_booking, db, set_clock):
+    db.execute(update(Booking).values(assigned_at=None))
+    db.commit()
+
+    set_clock("2027-01-20T11:00+05:30")
+
+    assert list_escalations(admin) == ["not_started"]
 
 
 def test_started_job_escalates_after_its_date(admin, started_booking, set_clock):

@@ -73,6 +73,16 @@ def test_search_lists_bookings_of_more_users_than_inline_limit(admin, booking, m
     assert list_queue_ids(admin, search="Sharma") == [booking["id"]]
 
 
+def test_search_above_inline_limit_ignores_name_of_deleted_account(
+    admin, customer, other_customer, booking, monkeypatch
+):
+    monkeypatch.setattr("chamak.dispatch.search.MAX_INLINE_ID_COUNT", 0)
+    other_customer.fetch_json("PATCH", "/me", {"name": "Arjun Sharma"})
+    delete_account(customer)
+
+    assert list_queue_ids(admin, view="all", search="Sharma") == []
+
+
 def test_search_ignores_name_of_deleted_account(admin, customer, booking):
     delete_account(customer)
 

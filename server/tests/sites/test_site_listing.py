@@ -95,6 +95,15 @@ def test_name_order_compares_numbers_by_value(customer):
     assert list_site_names(customer) == ["school 9", "School 10", "School 100"]
 
 
+def test_name_order_continues_across_pages(customer):
+    for name in ("School 10", "School 9"):
+        scenarios.create_site(customer, name=name)
+
+    cursor = customer.fetch_json("GET", "/sites?limit=1")["nextCursor"]
+
+    assert list_site_names(customer, cursor=cursor) == ["School 10"]
+
+
 def test_due_date_order_continues_across_pages(customer, service, completed_booking):
     booked_site = scenarios.create_site(customer, name="Annexe")
     scenarios.create_booking(customer, booked_site, service, "2027-01-25")
