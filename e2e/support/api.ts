@@ -40,7 +40,7 @@ export async function createAccount(apiUrl, profile = {}) {
   return signInAccount(apiUrl, email);
 }
 
-export async function uploadPhoto(account, purpose) {
+async function uploadPhoto(account, purpose) {
   const form = new FormData();
   form.append('purpose', purpose);
   form.append('file', new Blob([readFileSync(PHOTO_PATH)]), 'image.jpg');
