@@ -58,6 +58,7 @@ export function createFakeAdapters() {
     photoPicker: {
       pickPhoto: jest.fn(async () => ({ status: 'picked', file: PICKED_PHOTO })),
       recoverPendingPhoto: jest.fn(async () => null),
+      deletePickedPhotos: jest.fn(async () => {}),
     },
     photoStore: createFakePhotoStore(),
     files: {

@@ -5,6 +5,7 @@ export const browserPhotoPicker: PhotoPicker = {
   // A file dialog stands in for the camera too.
   pickPhoto: () => devicePhotoPicker.pickPhoto('gallery'),
   recoverPendingPhoto: async () => null,
+  deletePickedPhotos: () => Promise.resolve(),
 };
 
 export const browserFiles: FileTransfer = {

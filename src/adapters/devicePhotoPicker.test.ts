@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -35,6 +36,7 @@ beforeEach(() => {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   ImagePicker.launchCameraAsync.mockResolvedValue(PICKER_RESULT);
   ImagePicker.launchImageLibraryAsync.mockResolvedValue(PICKER_RESULT);
+  ImagePicker.getPendingResultAsync.mockResolvedValue(null);
   mockDecodedSize(4000, 3000);
 });
 
@@ -98,3 +100,18 @@ it.each([null, { canceled: true, assets: null }, { code: 'ERR_FAILED', message: 
     expect(await devicePhotoPicker.recoverPendingPhoto()).toBeNull();
   },
 );
+
+it.each(['ImagePicker', 'ImageManipulator'])('deletes the photos cached in %s', async (name) => {
+  const file = new File(Paths.cache, name, 'photo.jpg');
+  file.create({ intermediates: true });
+
+  await devicePhotoPicker.deletePickedPhotos();
+
+  expect(file.exists).toBe(false);
+});
+
+it('discards the pending photo with the cached ones', async () => {
+  await devicePhotoPicker.deletePickedPhotos();
+
+  expect(ImagePicker.getPendingResultAsync).toHaveBeenCalled();
+});

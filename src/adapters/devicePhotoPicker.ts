@@ -1,3 +1,4 @@
+import { Directory, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -6,6 +7,8 @@ import type { LocalFile, PhotoPicker } from './types';
 // These settings give a JPEG of about 300 kB.
 const MAX_EDGE_PIXELS = 1600;
 const JPEG_QUALITY = 0.65;
+// The originals and the resized copies. Neither library has a call that deletes them.
+const CACHE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
 
 async function resizePhoto(uri: string): Promise<LocalFile> {
   // The picker's own width and height can ignore the EXIF orientation; the decoded image's do not.
@@ -41,5 +44,14 @@ export const devicePhotoPicker: PhotoPicker = {
     const result = await ImagePicker.getPendingResultAsync();
     const asset = result && 'assets' in result ? result.assets?.[0] : undefined;
     return asset ? resizePhoto(asset.uri) : null;
+  },
+
+  async deletePickedPhotos() {
+    // Reading the pending result discards it, even when the read fails.
+    await ImagePicker.getPendingResultAsync().catch(() => null);
+    for (const name of CACHE_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
 };

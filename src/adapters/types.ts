@@ -42,6 +42,8 @@ export interface PhotoPicker {
   pickPhoto(source: PhotoSource): Promise<PhotoResult>;
   /** Returns the photo of a camera session during which Android killed the app. */
   recoverPendingPhoto(): Promise<LocalFile | null>;
+  /** Deletes the pending photo, and every picked photo that is not in the `PhotoStore`. */
+  deletePickedPhotos(): Promise<void>;
 }
 
 /** Keeps report photos where the system does not delete them, separately for each user. */

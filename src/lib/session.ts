@@ -6,6 +6,7 @@ import { create } from 'zustand';
 import type { Role, SessionResponse, UserResponse } from '@/api/generated';
 
 import { getAdapters } from './adapters';
+import { deleteFormBackup } from './formBackup';
 import { clearPushes } from './pushRecord';
 import { clearQueryCache } from './queryCache';
 
@@ -59,6 +60,8 @@ export async function clearSession(): Promise<void> {
   await Promise.all([
     clearQueryCache(session.user.id),
     clearPushes(),
+    deleteFormBackup(session.user.id),
+    getAdapters().photoPicker.deletePickedPhotos(),
     AsyncStorage.removeItem(USER_STORAGE_KEY),
     getAdapters().tokenStore.deleteToken(),
   ]);

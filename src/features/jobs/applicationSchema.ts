@@ -1,3 +1,4 @@
+import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod/v3';
 
 import type { ProviderProfileResponse } from '@/api/generated';
@@ -49,6 +50,7 @@ export const applicationSchema = z.object({
 
 export type ApplicationInput = z.input<typeof applicationSchema>;
 export type ApplicationValues = z.output<typeof applicationSchema>;
+export type ApplicationFormApi = UseFormReturn<ApplicationInput, unknown, ApplicationValues>;
 
 /** A change that awaits review stays in the form, because saving without it withdraws it. */
 export function toApplicationInput(profile: ProviderProfileResponse | null): ApplicationInput {

@@ -1,6 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
+import { ScrollView } from 'react-native';
 
+import { clearSession } from '@/lib/session';
 import { mockRoute } from '@test/api';
 import { buildJob, buildOwnProfile, mockProviderReads } from '@test/factories/jobs';
 import { PICKED_PHOTO } from '@test/fakeAdapters';
@@ -62,6 +65,40 @@ describe('application', () => {
 
     expect(await screen.findByText('Replace photo')).toBeOnTheScreen();
     expect(screen.getByLabelText('Business name')).toHaveDisplayValue('Deccan Solar');
+  });
+
+  it('deletes the saved text when the session ends', async () => {
+    await openProviderApp('application', { profile: null });
+    await pressControl('Add ID photo');
+    expect(await AsyncStorage.getAllKeys()).toContain('form-backup:user-1');
+
+    await act(clearSession);
+
+    expect(await AsyncStorage.getAllKeys()).not.toContain('form-backup:user-1');
+  });
+
+  it('deletes the picked photos when the session ends', async () => {
+    const { adapters } = await openProviderApp('application', { profile: null });
+
+    await act(clearSession);
+
+    expect(adapters.photoPicker.deletePickedPhotos).toHaveBeenCalled();
+  });
+
+  it('scrolls to the ID when nothing else is missing', async () => {
+    await openProviderApp('application', { profile: buildOwnProfile({ idDocumentId: '' }) });
+
+    await pressControl('Save');
+
+    expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalled();
+  });
+
+  it('does not scroll past an earlier error to the missing ID', async () => {
+    await openProviderApp('application', { profile: null });
+
+    await pressControl('Send for review');
+
+    expect(ScrollView.prototype.scrollToEnd).not.toHaveBeenCalled();
   });
 
   it('shows the reason for a rejection instead of the jobs', async () => {

@@ -1,7 +1,7 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useMutation } from '@tanstack/react-query';
-import { useImperativeHandle, useRef, type ReactNode } from 'react';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import { useRef, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
@@ -20,7 +20,6 @@ import {
 } from '../applicationSchema';
 import { getApplicationStage } from '../applicationStage';
 import { IdDocumentField } from './IdDocumentField';
-import { useApplicationBackup } from '../hooks/useApplicationBackup';
 import { useSaveOwnProfile } from '../hooks/useOwnProfile';
 
 function StageNotice({ profile }: { profile: ProviderProfileResponse | null }): ReactNode {
@@ -46,20 +45,11 @@ export function ApplicationForm(props: { profile: ProviderProfileResponse | null
   const pincodeCount = splitPincodes(useWatch({ control, name: 'pincodes' })).filter(
     isPincode,
   ).length;
-  const { field: idField, fieldState: idFieldState } = useController({
-    control,
-    name: 'idDocumentId',
-  });
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  // The form focuses its first invalid field. This last one has no input, so it scrolls instead.
-  useImperativeHandle(idField.ref, () => ({
-    focus: () => scrollRef.current?.scrollToEnd({ animated: false }),
-  }));
   const upload = useMutation({
     mutationFn: (file: LocalFile) => uploadFile(file, 'id_document'),
-    onSuccess: (id) => idField.onChange(id),
+    onSuccess: (id) => form.setValue('idDocumentId', id, { shouldDirty: true, shouldValidate: true }),
   });
-  const updateBackup = useApplicationBackup(form, upload.mutate);
   const { mutateAsync: saveProfile } = useSaveOwnProfile();
   const isVerified = profile?.status === 'verified';
 
@@ -106,10 +96,9 @@ export function ApplicationForm(props: { profile: ProviderProfileResponse | null
       </Card>
       <Card>
         <IdDocumentField
-          uploadId={idField.value}
-          error={idFieldState.error?.message}
+          form={form}
           upload={upload}
-          onPickerToggle={updateBackup}
+          onFocus={() => scrollRef.current?.scrollToEnd({ animated: false })}
         />
       </Card>
     </FormScreen>

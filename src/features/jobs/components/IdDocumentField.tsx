@@ -1,5 +1,6 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useImperativeHandle, useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -16,30 +17,38 @@ import {
   UploadImage,
 } from '@/shared/components';
 
+import type { ApplicationFormApi } from '../applicationSchema';
+import { useApplicationBackup } from '../hooks/useApplicationBackup';
+
 interface IdDocumentFieldProps {
-  /** Empty until a document is uploaded. */
-  uploadId: string;
-  error: string | undefined;
+  form: ApplicationFormApi;
   upload: UseMutationResult<string, Error, LocalFile>;
-  onPickerToggle: (isOpen: boolean) => void;
+  /** Called when this is the form's first invalid field, because it has no input to focus. */
+  onFocus: () => void;
 }
 
-export function IdDocumentField({
-  uploadId,
-  error,
-  upload,
-  onPickerToggle,
-}: IdDocumentFieldProps): ReactNode {
+export function IdDocumentField({ form, upload, onFocus }: IdDocumentFieldProps): ReactNode {
   const { t } = useTranslation();
   const [isPicking, setIsPicking] = useState(false);
-  const togglePicker = (isOpen: boolean): void => {
-    setIsPicking(isOpen);
-    onPickerToggle(isOpen);
-  };
+  const { saveBackup, deleteBackup } = useApplicationBackup(form, upload.mutate);
+  const {
+    field: { ref, value: uploadId },
+    fieldState,
+  } = useController({ control: form.control, name: 'idDocumentId' });
+  useImperativeHandle(ref, () => ({ focus: onFocus }));
   const label = t('jobs.application.document');
 
+  const openPicker = (): void => {
+    saveBackup();
+    setIsPicking(true);
+  };
+  const closePicker = (): void => {
+    deleteBackup();
+    setIsPicking(false);
+  };
+
   return (
-    <Field label={label} hint={t('jobs.application.documentPrivacy')} error={error}>
+    <Field label={label} hint={t('jobs.application.documentPrivacy')} error={fieldState.error?.message}>
       <Column>
         <Text color="textSecondary">{t('jobs.application.documentHelp')}</Text>
         {uploadId ? (
@@ -68,14 +77,14 @@ export function IdDocumentField({
           icon="camera-outline"
           label={t(uploadId ? 'jobs.application.replaceDocument' : 'jobs.application.addDocument')}
           loading={upload.isPending}
-          onPress={() => togglePicker(true)}
+          onPress={openPicker}
         />
       </Column>
       {isPicking && (
         <PhotoSourceSheet
           title={label}
           onPick={upload.mutate}
-          onClose={() => togglePicker(false)}
+          onClose={closePicker}
         />
       )}
     </Field>

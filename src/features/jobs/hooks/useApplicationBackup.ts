@@ -1,14 +1,13 @@
 /** Android can kill the app while the camera is open. These hooks then resume the application. */
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
 
 import type { LocalFile } from '@/adapters/types';
 import { getAdapters } from '@/lib/adapters';
+import { deleteFormBackup, findFormBackup, saveFormBackup } from '@/lib/formBackup';
 import { useSession } from '@/lib/SessionContext';
 
-import { deleteBackup, findBackup, saveBackup } from '../applicationBackup';
-import type { ApplicationInput, ApplicationValues } from '../applicationSchema';
+import type { ApplicationFormApi, ApplicationInput } from '../applicationSchema';
 
 // The form works without its backup.
 function ignoreFailure(): void {}
@@ -18,35 +17,33 @@ export function useResumeApplication(): void {
   const navigation = useNavigation();
   const { user } = useSession();
   useEffect(() => {
-    findBackup(user.id).then((input) => {
+    findFormBackup(user.id).then((input) => {
       if (input) navigation.navigate('ProviderApplication');
     }, ignoreFailure);
   }, [navigation, user.id]);
 }
 
-/**
- * Restores a backup into `form`, and passes the interrupted photo to `onRecoverPhoto`.
- * Returns the handler for the opening and closing of the photo picker.
- */
+/** Restores a backup into the form, and passes the interrupted photo to `onRecoverPhoto`. */
 export function useApplicationBackup(
-  { getValues, reset }: UseFormReturn<ApplicationInput, unknown, ApplicationValues>,
+  { getValues, reset }: ApplicationFormApi,
   onRecoverPhoto: (file: LocalFile) => void,
-): (isPickerOpen: boolean) => void {
+): { saveBackup: () => void; deleteBackup: () => void } {
   const { user } = useSession();
 
   useEffect(() => {
     async function restoreBackup(): Promise<void> {
-      const input = await findBackup(user.id);
+      const input = await findFormBackup<ApplicationInput>(user.id);
       if (!input) return;
       reset(input, { keepDefaultValues: true });
-      await deleteBackup(user.id);
+      await deleteFormBackup(user.id);
       const file = await getAdapters().photoPicker.recoverPendingPhoto();
       if (file) onRecoverPhoto(file);
     }
     restoreBackup().catch(ignoreFailure);
   }, [user.id, reset, onRecoverPhoto]);
 
-  return (isPickerOpen) => {
-    (isPickerOpen ? saveBackup(user.id, getValues()) : deleteBackup(user.id)).catch(ignoreFailure);
+  return {
+    saveBackup: () => void saveFormBackup(user.id, getValues()).catch(ignoreFailure),
+    deleteBackup: () => void deleteFormBackup(user.id).catch(ignoreFailure),
   };
 }
