@@ -6,20 +6,7 @@ import { formatDate } from '@/lib/dates';
 import { useShareFile } from '@/lib/downloads';
 import { formatPaise, joinParts } from '@/lib/format';
 import type { ScreenProps } from '@/navigation/routes';
-import {
-  BackHeader,
-  Button,
-  Card,
-  Column,
-  Divider,
-  ErrorNotice,
-  Notice,
-  Overline,
-  QueryContent,
-  Screen,
-  Text,
-  ValueRow,
-} from '@/shared/components';
+import { BackHeader, Button, Card, Column, Divider, ErrorNotice, Notice, Overline, QueryContent, Screen, Skeleton, SkeletonBlock, Text, ValueRow } from '@/shared/components';
 
 import { describeInvoicePdf } from '../documents';
 import { useInvoice } from '../hooks/useInvoice';
@@ -102,6 +89,23 @@ function InvoiceDetails({ invoice }: { invoice: InvoiceResponse }): ReactNode {
   );
 }
 
+function InvoiceSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={102} />
+      <Card>
+        <SkeletonBlock width="55%" height={20} />
+        <Divider />
+        <SkeletonBlock height={16} />
+        <SkeletonBlock height={16} />
+        <SkeletonBlock height={16} />
+        <Divider />
+        <SkeletonBlock height={28} />
+      </Card>
+    </Skeleton>
+  );
+}
+
 export function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactNode {
   const { t } = useTranslation();
   const query = useInvoice(route.params.bookingId);
@@ -125,7 +129,7 @@ export function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactNode {
       footer={footer}
       onRefresh={query.refetch}
     >
-      <QueryContent query={query}>{(data) => <InvoiceDetails invoice={data} />}</QueryContent>
+      <QueryContent query={query} skeleton={<InvoiceSkeleton />}>{(data) => <InvoiceDetails invoice={data} />}</QueryContent>
     </Screen>
   );
 }

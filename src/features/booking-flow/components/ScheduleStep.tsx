@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { BookableDate, SiteOverview } from '@/api/generated';
 import { DeadlineNotice } from '@/features/bookings/components/DeadlineNotice';
 import { SchedulePicker } from '@/features/bookings/components/SchedulePicker';
+import { ScheduleSkeleton } from '@/features/bookings/components/ScheduleSkeleton';
 import { SITE_ICONS } from '@/features/sites/siteIcons';
 import { getAdapters } from '@/lib/adapters';
 import { formatDate } from '@/lib/dates';
@@ -62,7 +63,7 @@ export function ScheduleStep({ draft, dates, firstDay, ...props }: ScheduleStepP
           maxDate ? t('bookingFlow.schedule.subtitle', { date: formatDate(maxDate, 'long') }) : ''
         }
       />
-      <QueryContent query={dates}>
+      <QueryContent query={dates} skeleton={<ScheduleSkeleton />}>
         {(days) => (
           <SchedulePicker
             dates={days}

@@ -9,6 +9,7 @@ import { Button, EmptyState, ErrorNotice, QueryContent, Screen } from '@/shared/
 
 import { sumCapacities, type StepProps } from '../draft';
 import { ServiceOption } from './ServiceOption';
+import { ServicesSkeleton } from './ServicesSkeleton';
 import { FlowFooter, FlowHeading, useFlowScreenProps } from './StepLayout';
 
 function EmptyCatalogue(): ReactNode {
@@ -60,7 +61,7 @@ export function ServiceStep({ draft, quotes, ...props }: ServiceStepProps): Reac
   return (
     <Screen {...useFlowScreenProps()} footer={footer} onRefresh={quotes.refetch}>
       <FlowHeading step="service" subtitle={subtitle} />
-      <QueryContent query={quotes}>
+      <QueryContent query={quotes} skeleton={<ServicesSkeleton />}>
         {(items) =>
           items.length === 0 ? (
             <EmptyCatalogue />

@@ -7,6 +7,7 @@ import {
   Button,
   Column,
   Row,
+  SkeletonBlock,
   StepHeading,
   Text,
   useAnnouncement,
@@ -30,6 +31,21 @@ export function FlowHeading(props: { step: keyof typeof STEPS; subtitle: string 
   // The steps share one route, so a screen reader would not notice the change.
   useAnnouncement(`${t('common.step', progress)}: ${title}`);
   return <StepHeading {...progress} title={title} subtitle={props.subtitle} />;
+}
+
+/** The placeholder of a whole step. `children` is the placeholder of its content. */
+export function StepSkeleton({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Column>
+      <SkeletonBlock height={4} />
+      <Column gap="sm">
+        <SkeletonBlock width="22%" height={12} />
+        <SkeletonBlock width="65%" height={24} />
+        <SkeletonBlock width="50%" height={12} />
+      </Column>
+      {children}
+    </Column>
+  );
 }
 
 interface FlowFooterProps {

@@ -4,14 +4,15 @@ import type { BatchResult } from '@/api/generated';
 import { useBookingDates } from '@/features/bookings/hooks/useBookingDates';
 import { playSuccessHaptic } from '@/lib/haptics';
 import type { ScreenProps } from '@/navigation/routes';
-import { QueryFallback, Screen } from '@/shared/components';
+import { QueryFallback, Screen, SkeletonCards } from '@/shared/components';
 
 import { BatchOutcome } from '../components/BatchOutcome';
 import { ReviewStep } from '../components/ReviewStep';
 import { ScheduleStep } from '../components/ScheduleStep';
+import { ServicesSkeleton } from '../components/ServicesSkeleton';
 import { ServiceStep } from '../components/ServiceStep';
 import { SiteStep } from '../components/SiteStep';
-import { useFlowScreenProps } from '../components/StepLayout';
+import { StepSkeleton, useFlowScreenProps } from '../components/StepLayout';
 import {
   buildBookingRequest,
   findCommonDueKind,
@@ -76,9 +77,10 @@ export function BookServiceScreen({ navigation, route }: ScreenProps<'BookServic
   };
 
   if (!initialSites.data) {
+    const skeleton = <StepSkeleton>{siteId ? <ServicesSkeleton /> : <SkeletonCards />}</StepSkeleton>;
     return (
       <Screen {...screenProps}>
-        <QueryFallback query={initialSites} />
+        <QueryFallback query={initialSites} skeleton={skeleton} />
       </Screen>
     );
   }

@@ -11,6 +11,7 @@ import {
   BackHeader,
   Button,
   Card,
+  Column,
   Divider,
   EmptyState,
   ErrorNotice,
@@ -18,11 +19,13 @@ import {
   QueryContent,
   Screen,
   ScreenFallback,
+  SkeletonCards,
   Text,
 } from '@/shared/components';
 
 import { DeadlineNotice } from '../components/DeadlineNotice';
 import { SchedulePicker, type ScheduleDraft } from '../components/SchedulePicker';
+import { ScheduleSkeleton } from '../components/ScheduleSkeleton';
 import { useBooking } from '../hooks/useBooking';
 import { useRescheduleBooking } from '../hooks/useBookingActions';
 import { useBookingDates } from '../hooks/useBookingDates';
@@ -105,7 +108,7 @@ function RescheduleForm({ booking }: { booking: BookingDetail }): ReactNode {
           {t('bookings.reschedule.priceKept', { total: formatRupees(booking.total) })}
         </Text>
       </Card>
-      <QueryContent query={dates}>
+      <QueryContent query={dates} skeleton={<ScheduleSkeleton />}>
         {(days) => <SchedulePicker dates={days} value={draft} onChange={changeDraft} />}
       </QueryContent>
       {isCustomer && day && <DeadlineNotice day={day} />}
@@ -117,5 +120,11 @@ export function RescheduleScreen({ route }: ScreenProps<'Reschedule'>): ReactNod
   const { t } = useTranslation();
   const query = useBooking(route.params.bookingId);
   if (query.data) return <RescheduleForm booking={query.data} />;
-  return <ScreenFallback title={t('bookings.reschedule.action')} query={query} />;
+  const skeleton = (
+    <Column>
+      <SkeletonCards count={1} />
+      <ScheduleSkeleton />
+    </Column>
+  );
+  return <ScreenFallback title={t('bookings.reschedule.action')} query={query} skeleton={skeleton} />;
 }

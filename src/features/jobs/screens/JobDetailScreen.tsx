@@ -9,17 +9,7 @@ import { ReportView } from '@/features/bookings/components/ReportView';
 import { ServiceScope } from '@/features/bookings/components/ServiceScope';
 import { useBooking } from '@/features/bookings/hooks/useBooking';
 import type { ScreenProps } from '@/navigation/routes';
-import {
-  BackHeader,
-  Button,
-  Card,
-  isNotFound,
-  Notice,
-  QueryContent,
-  Screen,
-  SectionHeader,
-  Text,
-} from '@/shared/components';
+import { BackHeader, Button, Card, DetailSkeleton, isNotFound, Notice, QueryContent, Screen, SectionHeader, Text } from '@/shared/components';
 
 import { CustomerRating } from '../components/CustomerRating';
 import { JobActions } from '../components/JobActions';
@@ -91,7 +81,7 @@ export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>): ReactNode 
       footer={footer}
       onRefresh={query.refetch}
     >
-      <QueryContent query={query}>{(data) => <JobContent job={data} />}</QueryContent>
+      <QueryContent query={query} skeleton={<DetailSkeleton summaryHeight={208} />}>{(data) => <JobContent job={data} />}</QueryContent>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScreenFallback } from '@/shared/components';
+import { FormSkeleton, ScreenFallback } from '@/shared/components';
 
 import { ApplicationForm } from '../components/ApplicationForm';
 import { useOwnProfile } from '../hooks/useOwnProfile';
@@ -10,5 +10,5 @@ export function ProviderApplicationScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useOwnProfile();
   if (query.data) return <ApplicationForm profile={query.data.profile} />;
-  return <ScreenFallback title={t('jobs.application.title')} query={query} />;
+  return <ScreenFallback title={t('jobs.application.title')} query={query} skeleton={<FormSkeleton fieldCounts={[3, 1]} />} />;
 }

@@ -10,6 +10,7 @@ import {
   PagedList,
   Row,
   SectionHeader,
+  Skeleton,
   SkeletonBlock,
   SkeletonCards,
 } from '@/shared/components';
@@ -88,7 +89,6 @@ function groupInPairs(reels: ContentResponse[]): ReelPair[] {
 }
 
 export function ReelGrid({ empty }: FeedProps): ReactNode {
-  const { t } = useTranslation();
   const reels = useContentFeed({ type: ['reel'] });
   const pairs = { ...reels, data: reels.data && groupInPairs(reels.data) };
   return (
@@ -104,9 +104,9 @@ export function ReelGrid({ empty }: FeedProps): ReactNode {
         </Row>
       )}
       skeleton={
-        <View accessible role="progressbar" aria-label={t('common.loading')}>
+        <Skeleton>
           <ReelSkeletons />
-        </View>
+        </Skeleton>
       }
       empty={empty}
     />

@@ -8,9 +8,9 @@ import type { ScreenProps } from '@/navigation/routes';
 import {
   BackHeader,
   Button,
-  Column,
   QueryContent,
   Screen,
+  Skeleton,
   SkeletonBlock,
 } from '@/shared/components';
 
@@ -19,21 +19,20 @@ import { useContent } from '../hooks/useContent';
 import { resolveMediaUrl, resolveThumbnailUrl } from '../mediaUrls';
 
 function ArticleSkeleton(): ReactNode {
-  const { t } = useTranslation();
   return (
-    <Column accessible role="progressbar" aria-label={t('common.loading')}>
+    <Skeleton>
       <SkeletonBlock height={196} />
       <SkeletonBlock width="80%" height={28} />
       <SkeletonBlock height={16} />
       <SkeletonBlock height={16} />
       <SkeletonBlock width="55%" height={16} />
-    </Column>
+    </Skeleton>
   );
 }
 
 export function ArticleScreen({ navigation, route }: ScreenProps<'Article'>): ReactNode {
   const { t } = useTranslation();
-  const { user } = useSession();
+  const { role } = useSession();
   const query = useContent(route.params.contentId);
   return (
     <Screen header={<BackHeader title={t('common.tabs.Learn')} />} onRefresh={query.refetch}>
@@ -59,7 +58,7 @@ export function ArticleScreen({ navigation, route }: ScreenProps<'Article'>): Re
           />
         )}
       </QueryContent>
-      {query.isSuccess && user.role === 'customer' && (
+      {query.isSuccess && role === 'customer' && (
         <Button
           variant="secondary"
           icon="chatbubble-ellipses-outline"

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/navigation/routes';
-import { Column, isNotFound, ScreenFallback, SkeletonBlock } from '@/shared/components';
+import { isNotFound, ScreenFallback, Skeleton, SkeletonBlock } from '@/shared/components';
 
 import { ReelPager } from '../components/ReelPager';
 import { useContent } from '../hooks/useContent';
@@ -15,10 +15,10 @@ export function ReelsScreen({ route }: ScreenProps<'Reels'>): ReactNode {
   }
 
   const skeleton = (
-    <Column accessible role="progressbar" aria-label={t('common.loading')}>
+    <Skeleton>
       <SkeletonBlock height={480} />
       <SkeletonBlock width="70%" height={22} />
-    </Column>
+    </Skeleton>
   );
   return <ScreenFallback title={t('learn.filters.reel')} query={query} skeleton={skeleton} />;
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipGroup, Column, RefreshFailure, SkeletonBlock } from '@/shared/components';
+import { ChipGroup, RefreshFailure, Skeleton, SkeletonBlock } from '@/shared/components';
 
 import { WeeklyChart, type ChartMetric } from './WeeklyChart';
 import { useOverview } from '../hooks/useOverview';
@@ -9,12 +9,11 @@ import { useOverview } from '../hooks/useOverview';
 const METRICS: ChartMetric[] = ['revenue', 'bookingCount'];
 
 function OverviewSkeleton(): ReactNode {
-  const { t } = useTranslation();
   return (
-    <Column accessible role="progressbar" aria-label={t('common.loading')}>
+    <Skeleton>
       <SkeletonBlock width="55%" height={40} />
       <SkeletonBlock height={290} />
-    </Column>
+    </Skeleton>
   );
 }
 

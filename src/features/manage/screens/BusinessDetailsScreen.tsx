@@ -8,6 +8,7 @@ import {
   Card,
   FormScreen,
   FormSelectField,
+  FormSkeleton,
   FormTextField,
   ScreenFallback,
   SectionHeader,
@@ -129,6 +130,6 @@ function BusinessForm({ business }: { business: BusinessDetails | null }): React
 export function BusinessDetailsScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useBusiness();
-  if (!query.data) return <ScreenFallback title={t('manage.business.title')} query={query} />;
-  return <BusinessForm business={query.data.business} />;
+  if (query.data) return <BusinessForm business={query.data.business} />;
+  return <ScreenFallback title={t('manage.business.title')} query={query} skeleton={<FormSkeleton fieldCounts={[5, 2]} />} />;
 }

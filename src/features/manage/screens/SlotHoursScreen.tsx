@@ -8,6 +8,7 @@ import {
   Card,
   FormScreen,
   FormSelectField,
+  FormSkeleton,
   ListRow,
   Notice,
   ScreenFallback,
@@ -58,6 +59,6 @@ function SlotHoursForm({ slotHours }: { slotHours: SlotHoursSettings }): ReactNo
 export function SlotHoursScreen(): ReactNode {
   const { t } = useTranslation();
   const query = usePublicSettings();
-  if (!query.data) return <ScreenFallback title={t('manage.slotHours.title')} query={query} />;
-  return <SlotHoursForm slotHours={query.data.slotHours} />;
+  if (query.data) return <SlotHoursForm slotHours={query.data.slotHours} />;
+  return <ScreenFallback title={t('manage.slotHours.title')} query={query} skeleton={<FormSkeleton fieldCounts={[2, 2]} />} />;
 }

@@ -14,9 +14,27 @@ import {
   Overline,
   QueryContent,
   Screen,
+  Skeleton,
+  SkeletonBlock,
+  SkeletonRows,
 } from '@/shared/components';
 
 import { useDeleteAccount, useDeletionEffects } from '../hooks/useAccountDeletion';
+
+function EffectListSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <SkeletonBlock width="25%" height={16} />
+      <Card>
+        <SkeletonRows count={3} />
+      </Card>
+      <SkeletonBlock width="30%" height={16} />
+      <Card>
+        <SkeletonRows count={2} />
+      </Card>
+    </Skeleton>
+  );
+}
 
 function EffectList({ effects }: { effects: DeletionEffects }): ReactNode {
   const { t } = useTranslation();
@@ -113,7 +131,7 @@ export function DeleteAccountScreen(): ReactNode {
         )
       }
     >
-      <QueryContent query={query}>{(effects) => <EffectList effects={effects} />}</QueryContent>
+      <QueryContent query={query} skeleton={<EffectListSkeleton />}>{(effects) => <EffectList effects={effects} />}</QueryContent>
       {isConfirming && <DeletionSheet onClose={() => setIsConfirming(false)} />}
     </Screen>
   );

@@ -6,25 +6,7 @@ import { useIsOnline } from '@/lib/connectivity';
 import { formatTimestamp } from '@/lib/dates';
 import { formatNumber } from '@/lib/format';
 import type { ScreenProps } from '@/navigation/routes';
-import {
-  Avatar,
-  BackHeader,
-  Button,
-  Card,
-  Chip,
-  Column,
-  Divider,
-  isNotFound,
-  Notice,
-  OfflineHint,
-  QueryContent,
-  Row,
-  Screen,
-  SectionHeader,
-  StatsCard,
-  Text,
-  ValueRow,
-} from '@/shared/components';
+import { Avatar, BackHeader, Button, Card, Chip, Column, DetailSkeleton, Divider, isNotFound, Notice, OfflineHint, QueryContent, Row, Screen, SectionHeader, StatsCard, Text, ValueRow } from '@/shared/components';
 
 import { ContactRow } from '../components/ContactRow';
 import { DecisionSheet, type PendingDecision } from '../components/DecisionSheet';
@@ -166,7 +148,7 @@ export function ProviderDetailScreen({ route }: ScreenProps<'ProviderDetail'>): 
         footer={footer}
         onRefresh={query.refetch}
       >
-        <QueryContent query={query}>{(data) => <ProviderSections provider={data} />}</QueryContent>
+        <QueryContent query={query} skeleton={<DetailSkeleton summaryHeight={94} />}>{(data) => <ProviderSections provider={data} />}</QueryContent>
         {provider?.status === 'verified' && (
           <Button
             variant="dangerLink"

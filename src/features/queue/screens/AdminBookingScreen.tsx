@@ -12,21 +12,7 @@ import { useIsOnline } from '@/lib/connectivity';
 import { formatDate } from '@/lib/dates';
 import { formatCapacity, joinParts } from '@/lib/format';
 import type { ScreenProps } from '@/navigation/routes';
-import {
-  BackHeader,
-  Button,
-  Card,
-  Column,
-  ListRow,
-  Notice,
-  OfflineHint,
-  Overline,
-  QueryContent,
-  Row,
-  Screen,
-  SectionHeader,
-  Text,
-} from '@/shared/components';
+import { BackHeader, Button, Card, Column, DetailSkeleton, ListRow, Notice, OfflineHint, Overline, QueryContent, Row, Screen, SectionHeader, Text } from '@/shared/components';
 
 import { getAssignmentBlocker } from '../assignability';
 import { ACTION_SHEETS, type BookingAction } from '../components/BookingActionSheets';
@@ -173,7 +159,7 @@ export function AdminBookingScreen({ route }: ScreenProps<'AdminBooking'>): Reac
         footer={footer}
         onRefresh={query.refetch}
       >
-        <QueryContent query={query}>
+        <QueryContent query={query} skeleton={<DetailSkeleton summaryHeight={122} />}>
           {(data) => <BookingSections booking={data} onAction={setAction} />}
         </QueryContent>
       </Screen>

@@ -6,6 +6,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { isNotFound, ScreenFallback } from '@/shared/components';
 
 import { ReportForm, type ClosedReason } from '../components/ReportForm';
+import { ReportSkeleton } from '../components/ReportSkeleton';
 import { createEmptyDraft, toDraftJob } from '../draft';
 import { useAcceptedDraftCleanup } from '../hooks/useAcceptedDraftCleanup';
 import { useDrafts } from '../hooks/useDrafts';
@@ -27,7 +28,7 @@ export function ReportFormScreen({ route, navigation }: ScreenProps<'ReportForm'
   }, [isAccepted, bookingId, navigation]);
 
   if (!drafts || !job || isAccepted) {
-    return <ScreenFallback title={t('jobs.report.title')} query={query} />;
+    return <ScreenFallback title={t('jobs.report.title')} query={query} skeleton={<ReportSkeleton />} />;
   }
 
   let closedReason: ClosedReason | undefined;

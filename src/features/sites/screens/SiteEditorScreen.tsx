@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { SiteResponse } from '@/api/generated';
 import { ApiError } from '@/lib/errors';
 import type { ScreenProps } from '@/navigation/routes';
-import { Button, FormScreen, ScreenFallback } from '@/shared/components';
+import { Button, FormScreen, FormSkeleton, ScreenFallback } from '@/shared/components';
 
 import { AddressFields } from '../components/AddressFields';
 import { OptionalFields } from '../components/OptionalFields';
@@ -60,7 +60,7 @@ function SavedSiteEditor({ siteId }: { siteId: string }): ReactNode {
   const { t } = useTranslation();
   const query = useSite(siteId);
   if (query.data) return <SiteEditor site={query.data} />;
-  return <ScreenFallback title={t('sites.editor.editTitle')} query={query} />;
+  return <ScreenFallback title={t('sites.editor.editTitle')} query={query} skeleton={<FormSkeleton fieldCounts={[4, 3]} />} />;
 }
 
 export function SiteEditorScreen({ route }: ScreenProps<'SiteEditor'>): ReactNode {

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Column, SkeletonBlock } from '@/shared/components';
+import { Column, Skeleton, SkeletonBlock } from '@/shared/components';
 
 export function ThreadSkeleton(): ReactNode {
-  const { t } = useTranslation();
   return (
-    <Column accessible role="progressbar" aria-label={t('common.loading')}>
+    <Skeleton>
       <Column align="flex-end">
         <SkeletonBlock width="65%" height={46} />
       </Column>
@@ -14,6 +12,6 @@ export function ThreadSkeleton(): ReactNode {
       <Column align="flex-end">
         <SkeletonBlock width="50%" height={46} />
       </Column>
-    </Column>
+    </Skeleton>
   );
 }
