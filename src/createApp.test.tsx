@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { Linking, Modal, ScrollView, TextInput } from 'react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-controller';
 
@@ -61,8 +62,8 @@ describe('deep links', () => {
 
 describe('sheets', () => {
   const querySheetTitle = () => screen.queryByRole('heading', { name: 'Language' });
-  const dragHandle = (translationY) =>
-    act(async () => fireGestureHandler(getByGestureTestId('sheet-drag'), [{ translationY }]));
+  const dragHandle = (...events) =>
+    act(async () => fireGestureHandler(getByGestureTestId('sheet-drag'), events));
 
   beforeEach(async () => {
     await renderApp({ path: 'profile' });
@@ -102,9 +103,20 @@ describe('sheets', () => {
   });
 
   it('closes when its handle is dragged down', async () => {
-    await dragHandle(120);
+    await dragHandle({ translationY: 120 });
 
     await waitFor(() => expect(querySheetTitle()).toBeNull());
+  });
+
+  it('stays open when the system cancels the drag', async () => {
+    await dragHandle(
+      { state: State.BEGAN },
+      { state: State.ACTIVE, translationY: 120 },
+      { state: State.CANCELLED, translationY: 120 },
+    );
+    await act(() => jest.advanceTimersByTimeAsync(100));
+
+    expect(querySheetTitle()).toBeOnTheScreen();
   });
 });
 

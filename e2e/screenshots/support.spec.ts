@@ -82,6 +82,18 @@ defineScreenshots('assistant-empty', {
   variants: ['small', 'hindi'],
 });
 
+defineScreenshots('assistant-answering', {
+  account: CUSTOMER,
+  path: '/assistant',
+  arrange: async (page, t) => {
+    await page.route('**/assistant', () => undefined);
+    await fillField(page, t('assistant.placeholder'), 'Does rain clean the panels?');
+    await pressControl(page, t('support.composer.send'));
+    await page.getByText(t('assistant.answering')).waitFor();
+  },
+  variants: ['hindi'],
+});
+
 defineScreenshots('assistant-unavailable', {
   account: CUSTOMER,
   path: '/assistant',

@@ -7,8 +7,7 @@ import { useShareFile, type SharedFile } from '@/lib/downloads';
 import { getPresetPeriod, PERIOD_PRESETS, type Period } from '@/lib/periods';
 
 import { Button } from './Button';
-import { FilterChip } from './FilterChips';
-import { Row } from './Layout';
+import { ChipGroup } from './FilterChips';
 import { ListRow } from './ListRow';
 import { ErrorNotice } from './Notice';
 import { Sheet } from './Sheet';
@@ -16,6 +15,10 @@ import { Sheet } from './Sheet';
 const EARLIEST_DATE = '2020-01-01';
 const LATEST_DATE = '2099-12-31';
 const BOUNDS = ['from', 'to'] as const;
+
+function isSamePeriod(first: Period, second: Period): boolean {
+  return first.from === second.from && first.to === second.to;
+}
 
 interface CsvExportSheetProps {
   title: string;
@@ -59,19 +62,12 @@ export function CsvExportSheet({
 
   return (
     <Sheet {...sheetProps} footer={footer}>
-      <Row wrap gap="sm">
-        {PERIOD_PRESETS.map((preset) => {
-          const { from, to } = getPresetPeriod(preset);
-          return (
-            <FilterChip
-              key={preset}
-              label={t(`common.export.${preset}`)}
-              selected={from === period.from && to === period.to}
-              onPress={() => setPeriod({ from, to })}
-            />
-          );
-        })}
-      </Row>
+      <ChipGroup
+        label={t('common.export.period')}
+        options={PERIOD_PRESETS.map((value) => ({ value, label: t(`common.export.${value}`) }))}
+        value={PERIOD_PRESETS.find((preset) => isSamePeriod(getPresetPeriod(preset), period))}
+        onChange={(preset) => setPeriod(getPresetPeriod(preset))}
+      />
       {BOUNDS.map((bound) => (
         <ListRow
           key={bound}

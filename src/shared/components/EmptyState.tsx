@@ -23,11 +23,11 @@ export function EmptyState({ icon, tone, title, message, children }: EmptyStateP
     <Column gap="xl" style={styles.container}>
       <Column align="center" gap="xl">
         {icon ? <IconTile name={icon} tone={tone} size={72} /> : <SolarPanels width={240} />}
-        <Column gap="sm">
+        <Column gap="sm" align="center">
           <Text role="heading" variant="heading" align="center">
             {title}
           </Text>
-          <Text color="textMuted" align="center">
+          <Text color="textMuted" align="center" style={styles.message}>
             {message}
           </Text>
         </Column>
@@ -37,4 +37,7 @@ export function EmptyState({ icon, tone, title, message, children }: EmptyStateP
   );
 }
 
-const styles = StyleSheet.create({ container: { paddingVertical: spacing.xxxl } });
+const styles = StyleSheet.create({
+  container: { paddingVertical: spacing.xxxl },
+  message: { maxWidth: 310 },
+});

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '@/lib/theme';
+
 import { Row } from './Layout';
 import { Text } from './Text';
 
 export function SectionHeader({ title, action }: { title: string; action?: ReactNode }): ReactNode {
   return (
-    <Row>
+    <Row style={action ? styles.withAction : undefined}>
       <Text role="heading" variant="section" fill>
         {title}
       </Text>
@@ -24,4 +26,8 @@ export function Overline({ label, dark }: { label: string; dark?: boolean }): Re
   );
 }
 
-const styles = StyleSheet.create({ overline: { textTransform: 'uppercase' } });
+const styles = StyleSheet.create({
+  // The action's touch target is taller than the title, and would widen the gaps around it.
+  withAction: { marginVertical: -spacing.sm },
+  overline: { textTransform: 'uppercase' },
+});

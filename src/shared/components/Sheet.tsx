@@ -40,9 +40,9 @@ function DraggablePanel(props: Pick<SheetProps, 'onClose' | 'children'>): ReactN
   const drag = Gesture.Pan()
     .withTestId('sheet-drag')
     .onChange(({ translationY }) => offsetY.set(Math.max(translationY, 0)))
-    .onEnd(({ translationY }) => {
+    .onEnd(({ translationY }, isCompleted) => {
       offsetY.set(withTiming(0));
-      if (translationY > CLOSE_DRAG_DISTANCE) scheduleOnRN(onClose);
+      if (isCompleted && translationY > CLOSE_DRAG_DISTANCE) scheduleOnRN(onClose);
     });
 
   return (

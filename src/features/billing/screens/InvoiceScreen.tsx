@@ -6,7 +6,22 @@ import { formatDate } from '@/lib/dates';
 import { useShareFile } from '@/lib/downloads';
 import { formatPaise, joinParts } from '@/lib/format';
 import type { ScreenProps } from '@/navigation/routes';
-import { BackHeader, Button, Card, Column, Divider, ErrorNotice, Notice, Overline, QueryContent, Screen, Skeleton, SkeletonBlock, Text, ValueRow } from '@/shared/components';
+import {
+  BackHeader,
+  Button,
+  Card,
+  Column,
+  Divider,
+  ErrorNotice,
+  Notice,
+  Overline,
+  QueryContent,
+  Screen,
+  Skeleton,
+  SkeletonBlock,
+  Text,
+  ValueRow,
+} from '@/shared/components';
 
 import { describeInvoicePdf } from '../documents';
 import { useInvoice } from '../hooks/useInvoice';
@@ -129,7 +144,9 @@ export function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactNode {
       footer={footer}
       onRefresh={query.refetch}
     >
-      <QueryContent query={query} skeleton={<InvoiceSkeleton />}>{(data) => <InvoiceDetails invoice={data} />}</QueryContent>
+      <QueryContent query={query} skeleton={<InvoiceSkeleton />}>
+        {(data) => <InvoiceDetails invoice={data} />}
+      </QueryContent>
     </Screen>
   );
 }

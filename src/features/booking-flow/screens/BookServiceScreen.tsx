@@ -77,7 +77,9 @@ export function BookServiceScreen({ navigation, route }: ScreenProps<'BookServic
   };
 
   if (!initialSites.data) {
-    const skeleton = <StepSkeleton>{siteId ? <ServicesSkeleton /> : <SkeletonCards />}</StepSkeleton>;
+    const skeleton = (
+      <StepSkeleton>{siteId ? <ServicesSkeleton /> : <SkeletonCards />}</StepSkeleton>
+    );
     return (
       <Screen {...screenProps}>
         <QueryFallback query={initialSites} skeleton={skeleton} />

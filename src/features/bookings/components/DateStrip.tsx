@@ -58,7 +58,7 @@ export function DateStrip({ dates, value, onChange }: DateStripProps): ReactNode
   };
 
   return (
-    <Column gap="xs">
+    <Column style={styles.container}>
       <SectionHeader
         title={formatDate(centeredDate ?? minDate, 'monthLong')}
         action={
@@ -107,6 +107,7 @@ export function DateStrip({ dates, value, onChange }: DateStripProps): ReactNode
 }
 
 const styles = StyleSheet.create({
+  container: { paddingTop: spacing.sm },
   scroller: { flexGrow: 0, marginHorizontal: -sizes.gutter },
   days: { gap: spacing.sm, paddingHorizontal: sizes.gutter },
   day: {

@@ -11,16 +11,11 @@ import {
   SectionHeader,
   SelectionMark,
   Text,
-  type IconName,
 } from '@/shared/components';
 
 import { DateStrip } from './DateStrip';
 import { useSlotHours } from '../hooks/useSlotHours';
-
-const SLOT_ICONS: Record<Slot, IconName> = {
-  morning: 'partly-sunny-outline',
-  afternoon: 'sunny-outline',
-};
+import { SLOT_ICONS } from '../slotIcons';
 
 export interface ScheduleDraft {
   date: string | undefined;

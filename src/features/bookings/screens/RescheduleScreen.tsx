@@ -126,5 +126,7 @@ export function RescheduleScreen({ route }: ScreenProps<'Reschedule'>): ReactNod
       <ScheduleSkeleton />
     </Column>
   );
-  return <ScreenFallback title={t('bookings.reschedule.action')} query={query} skeleton={skeleton} />;
+  return (
+    <ScreenFallback title={t('bookings.reschedule.action')} query={query} skeleton={skeleton} />
+  );
 }

@@ -48,7 +48,8 @@ export function ApplicationForm(props: { profile: ProviderProfileResponse | null
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const upload = useMutation({
     mutationFn: (file: LocalFile) => uploadFile(file, 'id_document'),
-    onSuccess: (id) => form.setValue('idDocumentId', id, { shouldDirty: true, shouldValidate: true }),
+    onSuccess: (id) =>
+      form.setValue('idDocumentId', id, { shouldDirty: true, shouldValidate: true }),
   });
   const { mutateAsync: saveProfile } = useSaveOwnProfile();
   const isVerified = profile?.status === 'verified';

@@ -48,7 +48,11 @@ export function IdDocumentField({ form, upload, onFocus }: IdDocumentFieldProps)
   };
 
   return (
-    <Field label={label} hint={t('jobs.application.documentPrivacy')} error={fieldState.error?.message}>
+    <Field
+      label={label}
+      hint={t('jobs.application.documentPrivacy')}
+      error={fieldState.error?.message}
+    >
       <Column>
         <Text color="textSecondary">{t('jobs.application.documentHelp')}</Text>
         {uploadId ? (
@@ -80,13 +84,7 @@ export function IdDocumentField({ form, upload, onFocus }: IdDocumentFieldProps)
           onPress={openPicker}
         />
       </Column>
-      {isPicking && (
-        <PhotoSourceSheet
-          title={label}
-          onPick={upload.mutate}
-          onClose={closePicker}
-        />
-      )}
+      {isPicking && <PhotoSourceSheet title={label} onPick={upload.mutate} onClose={closePicker} />}
     </Field>
   );
 }

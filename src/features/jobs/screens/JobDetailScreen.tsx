@@ -9,7 +9,18 @@ import { ReportView } from '@/features/bookings/components/ReportView';
 import { ServiceScope } from '@/features/bookings/components/ServiceScope';
 import { useBooking } from '@/features/bookings/hooks/useBooking';
 import type { ScreenProps } from '@/navigation/routes';
-import { BackHeader, Button, Card, DetailSkeleton, isNotFound, Notice, QueryContent, Screen, SectionHeader, Text } from '@/shared/components';
+import {
+  BackHeader,
+  Button,
+  Card,
+  DetailSkeleton,
+  isNotFound,
+  Notice,
+  QueryContent,
+  Screen,
+  SectionHeader,
+  Text,
+} from '@/shared/components';
 
 import { CustomerRating } from '../components/CustomerRating';
 import { JobActions } from '../components/JobActions';
@@ -81,7 +92,9 @@ export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>): ReactNode 
       footer={footer}
       onRefresh={query.refetch}
     >
-      <QueryContent query={query} skeleton={<DetailSkeleton summaryHeight={208} />}>{(data) => <JobContent job={data} />}</QueryContent>
+      <QueryContent query={query} skeleton={<DetailSkeleton summaryHeight={208} />}>
+        {(data) => <JobContent job={data} />}
+      </QueryContent>
     </Screen>
   );
 }

@@ -10,5 +10,11 @@ export function ProviderApplicationScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useOwnProfile();
   if (query.data) return <ApplicationForm profile={query.data.profile} />;
-  return <ScreenFallback title={t('jobs.application.title')} query={query} skeleton={<FormSkeleton fieldCounts={[3, 1]} />} />;
+  return (
+    <ScreenFallback
+      title={t('jobs.application.title')}
+      query={query}
+      skeleton={<FormSkeleton fieldCounts={[3, 1]} />}
+    />
+  );
 }

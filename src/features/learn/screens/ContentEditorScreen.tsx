@@ -116,7 +116,13 @@ function StoredContentEditor({ contentId }: { contentId: string }): ReactNode {
   const { t } = useTranslation();
   const query = useAdminContent(contentId);
   if (query.data) return <ContentEditor content={query.data} />;
-  return <ScreenFallback title={t('learn.editor.editTitle')} query={query} skeleton={<FormSkeleton fieldCounts={[4, 2]} />} />;
+  return (
+    <ScreenFallback
+      title={t('learn.editor.editTitle')}
+      query={query}
+      skeleton={<FormSkeleton fieldCounts={[4, 2]} />}
+    />
+  );
 }
 
 export function ContentEditorScreen({ route }: ScreenProps<'ContentEditor'>): ReactNode {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { State, type BusinessDetails } from '@/api/generated';
+import type { BusinessDetails } from '@/api/generated';
 import {
   Card,
   FormScreen,
@@ -13,6 +13,7 @@ import {
   ScreenFallback,
   SectionHeader,
 } from '@/shared/components';
+import { useStateOptions } from '@/shared/hooks/useStateOptions';
 
 import { businessSchema, type BusinessValues } from '../businessSchema';
 import { useBusiness, useSaveBusiness } from '../hooks/useBusiness';
@@ -45,10 +46,7 @@ function BusinessForm({ business }: { business: BusinessDetails | null }): React
   });
   const { control } = form;
   const { mutateAsync: saveBusiness } = useSaveBusiness();
-  const stateOptions = Object.values(State).map((value) => ({
-    value,
-    label: t(`states.${value}`),
-  }));
+  const stateOptions = useStateOptions();
 
   return (
     <FormScreen title={t('manage.business.title')} form={form} onSave={saveBusiness}>
@@ -131,5 +129,11 @@ export function BusinessDetailsScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useBusiness();
   if (query.data) return <BusinessForm business={query.data.business} />;
-  return <ScreenFallback title={t('manage.business.title')} query={query} skeleton={<FormSkeleton fieldCounts={[5, 2]} />} />;
+  return (
+    <ScreenFallback
+      title={t('manage.business.title')}
+      query={query}
+      skeleton={<FormSkeleton fieldCounts={[5, 2]} />}
+    />
+  );
 }

@@ -2,7 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/navigation/routes';
-import { BackHeader, Button, EmptyState, FormSkeleton, Screen, ScreenFallback } from '@/shared/components';
+import {
+  BackHeader,
+  Button,
+  EmptyState,
+  FormSkeleton,
+  Screen,
+  ScreenFallback,
+} from '@/shared/components';
 
 import { ServiceForm } from '../components/ServiceForm';
 import { useCatalogue } from '../hooks/useCatalogue';
@@ -16,7 +23,15 @@ export function ServiceEditorScreen({
   // A deep link without a query string has no params.
   const { serviceId, kind = 'cleaning' } = route.params ?? {};
   const title = t(serviceId ? 'manage.service.editTitle' : 'manage.service.newTitle');
-  if (!query.data) { return <ScreenFallback title={title} query={query} skeleton={<FormSkeleton fieldCounts={[3, 2]} />} />; }
+  if (!query.data) {
+    return (
+      <ScreenFallback
+        title={title}
+        query={query}
+        skeleton={<FormSkeleton fieldCounts={[3, 2]} />}
+      />
+    );
+  }
 
   const source = serviceId
     ? query.data.services.find((service) => service.id === serviceId)

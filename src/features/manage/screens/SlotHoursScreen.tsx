@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { SlotHoursSettings } from '@/api/generated';
+import { SLOT_ICONS } from '@/features/bookings/slotIcons';
 import { formatTimeOfDay } from '@/lib/dates';
 import {
   Card,
@@ -19,8 +20,8 @@ import { usePublicSettings } from '@/shared/hooks/usePublicSettings';
 import { useSaveSlotHours } from '../hooks/useBusiness';
 
 const SLOTS = [
-  { slot: 'morning', icon: 'sunny-outline', firstHour: 5, lastHour: 13 },
-  { slot: 'afternoon', icon: 'partly-sunny-outline', firstHour: 12, lastHour: 20 },
+  { slot: 'morning', firstHour: 5, lastHour: 13 },
+  { slot: 'afternoon', firstHour: 12, lastHour: 20 },
 ] as const;
 
 function listHalfHourOptions(firstHour: number, lastHour: number): Option<string>[] {
@@ -37,9 +38,9 @@ function SlotHoursForm({ slotHours }: { slotHours: SlotHoursSettings }): ReactNo
   const { mutateAsync: saveSlotHours } = useSaveSlotHours();
   return (
     <FormScreen title={t('manage.slotHours.title')} form={form} onSave={saveSlotHours}>
-      {SLOTS.map(({ slot, icon, firstHour, lastHour }) => (
+      {SLOTS.map(({ slot, firstHour, lastHour }) => (
         <Card key={slot}>
-          <ListRow icon={icon} title={t(`common.slots.${slot}`)} />
+          <ListRow icon={SLOT_ICONS[slot]} title={t(`common.slots.${slot}`)} />
           {([`${slot}Start`, `${slot}End`] as const).map((name) => (
             <FormSelectField
               key={name}
@@ -60,5 +61,11 @@ export function SlotHoursScreen(): ReactNode {
   const { t } = useTranslation();
   const query = usePublicSettings();
   if (query.data) return <SlotHoursForm slotHours={query.data.slotHours} />;
-  return <ScreenFallback title={t('manage.slotHours.title')} query={query} skeleton={<FormSkeleton fieldCounts={[2, 2]} />} />;
+  return (
+    <ScreenFallback
+      title={t('manage.slotHours.title')}
+      query={query}
+      skeleton={<FormSkeleton fieldCounts={[2, 2]} />}
+    />
+  );
 }

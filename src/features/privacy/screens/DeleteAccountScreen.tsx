@@ -131,7 +131,9 @@ export function DeleteAccountScreen(): ReactNode {
         )
       }
     >
-      <QueryContent query={query} skeleton={<EffectListSkeleton />}>{(effects) => <EffectList effects={effects} />}</QueryContent>
+      <QueryContent query={query} skeleton={<EffectListSkeleton />}>
+        {(effects) => <EffectList effects={effects} />}
+      </QueryContent>
       {isConfirming && <DeletionSheet onClose={() => setIsConfirming(false)} />}
     </Screen>
   );

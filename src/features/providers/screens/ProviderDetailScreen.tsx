@@ -5,8 +5,29 @@ import type { ProviderDetail } from '@/api/generated';
 import { useIsOnline } from '@/lib/connectivity';
 import { formatTimestamp } from '@/lib/dates';
 import { formatNumber } from '@/lib/format';
+import { openExternalUrl } from '@/lib/links';
 import type { ScreenProps } from '@/navigation/routes';
-import { Avatar, BackHeader, Button, Card, Chip, Column, DetailSkeleton, Divider, isNotFound, Notice, OfflineHint, QueryContent, Row, Screen, SectionHeader, StatsCard, Text, ValueRow } from '@/shared/components';
+import {
+  Avatar,
+  BackHeader,
+  Button,
+  Card,
+  Chip,
+  Column,
+  DetailSkeleton,
+  Divider,
+  isNotFound,
+  ListRow,
+  Notice,
+  OfflineHint,
+  QueryContent,
+  Row,
+  Screen,
+  SectionHeader,
+  StatsCard,
+  Text,
+  ValueRow,
+} from '@/shared/components';
 
 import { ContactRow } from '../components/ContactRow';
 import { DecisionSheet, type PendingDecision } from '../components/DecisionSheet';
@@ -89,9 +110,12 @@ function ProviderSections({ provider }: ProviderProps): ReactNode {
           detail={t('providers.detail.contact')}
           phone={provider.phone}
         />
-        <Text selectable color="textSecondary">
-          {provider.email}
-        </Text>
+        <ListRow
+          icon="mail-outline"
+          title={t('providers.detail.email')}
+          subtitle={provider.email}
+          onPress={() => openExternalUrl(`mailto:${provider.email}`)}
+        />
         <Divider />
         <ValueRow
           label={t('providers.detail.experience')}
@@ -148,7 +172,9 @@ export function ProviderDetailScreen({ route }: ScreenProps<'ProviderDetail'>): 
         footer={footer}
         onRefresh={query.refetch}
       >
-        <QueryContent query={query} skeleton={<DetailSkeleton summaryHeight={94} />}>{(data) => <ProviderSections provider={data} />}</QueryContent>
+        <QueryContent query={query} skeleton={<DetailSkeleton summaryHeight={94} />}>
+          {(data) => <ProviderSections provider={data} />}
+        </QueryContent>
         {provider?.status === 'verified' && (
           <Button
             variant="dangerLink"

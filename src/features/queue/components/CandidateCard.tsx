@@ -34,22 +34,24 @@ export function CandidateCard({ candidate, detail, ...choice }: CandidateCardPro
   return (
     <SheetChoice {...choice}>
       <Avatar name={candidate.businessName} tone="tint" />
-      <Column fill gap="none">
-        <Row gap="xs">
-          <Text variant="bodyStrong" style={styles.name}>
-            {candidate.businessName}
-          </Text>
-          <VerifiedBadge />
-        </Row>
-        <Row gap="sm">
-          <Column fill>
-            <RatingLine rating={candidate.averageRating} detail={detail} />
-          </Column>
-          <LoadChip candidate={candidate} />
-        </Row>
-      </Column>
+      <Row fill wrap gap="xs">
+        <Column fill gap="none" style={styles.summary}>
+          <Row gap="xs">
+            <Text variant="bodyStrong" style={styles.name}>
+              {candidate.businessName}
+            </Text>
+            <VerifiedBadge />
+          </Row>
+          <RatingLine rating={candidate.averageRating} detail={detail} />
+        </Column>
+        <LoadChip candidate={candidate} />
+      </Row>
     </SheetChoice>
   );
 }
 
-const styles = StyleSheet.create({ name: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  // Below this width, the chip wraps under the name instead of squeezing it.
+  summary: { minWidth: 128 },
+  name: { flexShrink: 1 },
+});

@@ -12,7 +12,22 @@ import { useIsOnline } from '@/lib/connectivity';
 import { formatDate } from '@/lib/dates';
 import { formatCapacity, joinParts } from '@/lib/format';
 import type { ScreenProps } from '@/navigation/routes';
-import { BackHeader, Button, Card, Column, DetailSkeleton, ListRow, Notice, OfflineHint, Overline, QueryContent, Row, Screen, SectionHeader, Text } from '@/shared/components';
+import {
+  BackHeader,
+  Button,
+  Card,
+  Column,
+  DetailSkeleton,
+  ListRow,
+  Notice,
+  OfflineHint,
+  Overline,
+  QueryContent,
+  Row,
+  Screen,
+  SectionHeader,
+  Text,
+} from '@/shared/components';
 
 import { getAssignmentBlocker } from '../assignability';
 import { ACTION_SHEETS, type BookingAction } from '../components/BookingActionSheets';

@@ -28,7 +28,9 @@ export function ReportFormScreen({ route, navigation }: ScreenProps<'ReportForm'
   }, [isAccepted, bookingId, navigation]);
 
   if (!drafts || !job || isAccepted) {
-    return <ScreenFallback title={t('jobs.report.title')} query={query} skeleton={<ReportSkeleton />} />;
+    return (
+      <ScreenFallback title={t('jobs.report.title')} query={query} skeleton={<ReportSkeleton />} />
+    );
   }
 
   let closedReason: ClosedReason | undefined;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { State } from '@/api/generated';
 import { Card, Divider, FormSelectField, FormTextField } from '@/shared/components';
+import { useStateOptions } from '@/shared/hooks/useStateOptions';
 
 import { usePincodeState } from '../hooks/usePincodeState';
 import type { SiteForm } from '../siteSchema';
@@ -11,9 +11,7 @@ import { GpsPointField } from './GpsPointField';
 export function AddressFields({ form }: { form: SiteForm }): ReactNode {
   const { t } = useTranslation();
   usePincodeState(form);
-  const stateOptions = Object.values(State)
-    .map((value) => ({ value, label: t(`states.${value}`) }))
-    .sort((first, second) => first.label.localeCompare(second.label));
+  const stateOptions = useStateOptions();
   return (
     <Card>
       <FormTextField

@@ -60,7 +60,13 @@ function SavedSiteEditor({ siteId }: { siteId: string }): ReactNode {
   const { t } = useTranslation();
   const query = useSite(siteId);
   if (query.data) return <SiteEditor site={query.data} />;
-  return <ScreenFallback title={t('sites.editor.editTitle')} query={query} skeleton={<FormSkeleton fieldCounts={[4, 3]} />} />;
+  return (
+    <ScreenFallback
+      title={t('sites.editor.editTitle')}
+      query={query}
+      skeleton={<FormSkeleton fieldCounts={[4, 3]} />}
+    />
+  );
 }
 
 export function SiteEditorScreen({ route }: ScreenProps<'SiteEditor'>): ReactNode {

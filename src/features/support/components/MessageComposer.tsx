@@ -79,8 +79,15 @@ export function MessageComposer({ value, maxLength, ...props }: MessageComposerP
           />
         </View>
         {props.isSending ? (
-          <View style={styles.spinner}>
-            <ActivityIndicator aria-label={t('support.composer.sending')} color={colors.text} />
+          <View
+            accessible
+            role="button"
+            aria-busy
+            aria-disabled
+            aria-label={t('support.composer.sending')}
+            style={styles.spinner}
+          >
+            <ActivityIndicator aria-hidden color={colors.text} />
           </View>
         ) : (
           <IconButton

@@ -38,6 +38,7 @@ export function InboxScreen(): ReactNode {
         empty={
           <EmptyState
             icon={status === 'open' ? 'checkmark-done-outline' : 'file-tray-outline'}
+            tone={status === 'open' ? 'success' : 'tint'}
             title={t(`support.inbox.empty.${status}.title`)}
             message={t(`support.inbox.empty.${status}.message`)}
           />
