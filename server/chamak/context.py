@@ -4,6 +4,7 @@ A context owns one transaction. It commits once, before the response is sent. A 
 only reads, so it runs in autocommit mode, which saves the BEGIN and COMMIT round trips.
 """
 
+import asyncio
 from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
@@ -20,9 +21,11 @@ from chamak.accounts.models import Role, User
 from chamak.accounts.tokens import decode_session_token
 from chamak.core.clock import to_business_date
 from chamak.core.error_handlers import get_request_language
-from chamak.core.errors import ForbiddenError, UnauthorizedError
+from chamak.core.errors import ForbiddenError, UnauthorizedError, UnavailableError
 from chamak.core.messages import Language
 from chamak.runtime import Runtime
+
+CHECKOUT_TIMEOUT_SECONDS = 30
 
 # Building a statement costs more than running it, so a busy route builds its own once, with these
 # placeholders, and passes `UserContext.parameters`.
@@ -83,6 +86,16 @@ async def open_context(
         await db.commit()
 
 
+async def check_out_connection(context: Context, *, autocommit: bool) -> None:
+    """Wait in arrival order. The pool alone lets a new request overtake one that is waiting."""
+    options = {"isolation_level": "AUTOCOMMIT"} if autocommit else None
+    try:
+        async with asyncio.timeout(CHECKOUT_TIMEOUT_SECONDS), context.runtime.checkout_lock:
+            await context.db.connection(execution_options=options)
+    except TimeoutError:
+        raise UnavailableError("database_unavailable") from None
+
+
 async def authenticate_user(context: Context, token: str) -> UserContext:
     """Take the role and the deletion state from the database, never from `token`."""
     user_id = decode_session_token(token, context.runtime.settings.session_secret)
@@ -112,8 +125,7 @@ def require_role(*roles: Role) -> Callable[..., AsyncIterator[UserContext]]:
             raise UnauthorizedError("session_invalid")
         language = get_request_language(request)
         async with open_context(request.app.state.runtime, language) as context:
-            if request.method == "GET":
-                await context.db.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+            await check_out_connection(context, autocommit=request.method == "GET")
             user_context = await authenticate_user(context, credentials.credentials)
             if request.method != "GET":
                 count_write(user_context)

@@ -1,5 +1,6 @@
 """The long-lived objects of one server process."""
 
+import asyncio
 from dataclasses import dataclass
 
 from sqlalchemy.ext.asyncio import async_sessionmaker
@@ -19,5 +20,6 @@ class Runtime:
     def __post_init__(self) -> None:
         self.engine = create_database_engine(self.settings)
         self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
+        self.checkout_lock = asyncio.Lock()
         self.rate_limiter = RateLimiter()
         self.storage = Storage(self.settings.storage_url)

@@ -1,3 +1,5 @@
+import asyncio
+
 from sqlalchemy import func, select
 
 from chamak.context import open_context
@@ -14,3 +16,14 @@ def test_connection_returns_to_transactions_after_a_read(client, customer):
         customer.fetch_json("GET", "/me")
 
     assert client.portal.call(count_transaction_ids) == 1
+
+
+def test_request_that_waits_too_long_for_a_connection_gets_503(client, customer, monkeypatch):
+    monkeypatch.setattr("chamak.context.CHECKOUT_TIMEOUT_SECONDS", 0.01)
+    held_lock = asyncio.Lock()
+    client.portal.call(held_lock.acquire)
+    monkeypatch.setattr(client.app.state.runtime, "checkout_lock", held_lock)
+
+    response = customer.send_request("GET", "/me")
+
+    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
