@@ -114,7 +114,7 @@ async def get_booking_detail(context: UserContext, booking_id: UUID) -> BookingD
             "customer_name": row.customer_name if has_site_access else None,
             "customer_phone": row.customer_phone if context.role is not Role.PROVIDER else None,
             "provider_phone": row.provider_phone if has_provider_phone else None,
-            "site_access": SiteAccess.model_validate(row) if has_site_access else None,
+            "site_access": SiteAccess.from_row(row) if has_site_access else None,
             "inclusions": select_translation(language, row.inclusions, row.inclusions_hi),
             "scope": select_translation(language, row.scope, row.scope_hi),
             "checklist_items": checklist_items,

@@ -94,17 +94,19 @@ def is_site_access_visible(context: UserContext, status: BookingStatus) -> bool:
 
 def build_summary_fields(context: UserContext, row: BookingRow) -> dict[str, Any]:
     """Return the `BookingSummary` fields of a row that extends SELECT_SUMMARIES."""
-    return row._asdict() | {
-        "reference": encode_reference(row.number),
-        "service_name": select_translation(context.language, row.service_name, row.service_name_hi),
-        "can_cancel": is_cancellable(context, row.status, row.date),
-    }
+    fields = row._asdict()
+    fields["reference"] = encode_reference(fields["number"])
+    fields["can_cancel"] = is_cancellable(context, fields["status"], fields["date"])
+    fields["service_name"] = select_translation(
+        context.language, fields["service_name"], fields["service_name_hi"]
+    )
+    return fields
 
 
 def build_list_item(context: UserContext, row: BookingRow) -> BookingListItem:
     fields = build_summary_fields(context, row)
     if context.role is Role.PROVIDER and is_site_access_visible(context, row.status):
-        fields["site_access"] = SiteAccess.model_validate(row)
+        fields["site_access"] = SiteAccess.model_validate(fields)
     return BookingListItem.model_validate(fields)
 
 

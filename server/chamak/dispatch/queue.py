@@ -64,7 +64,7 @@ PAGINATORS = {
 
 async def get_queue_counts(context: UserContext) -> QueueCounts:
     counts = await context.db.execute(SELECT_COUNTS, await bind_escalations(context))
-    return QueueCounts.model_validate(counts.one())
+    return QueueCounts.from_row(counts.one())
 
 
 async def list_queue(context: UserContext, query: QueueQuery) -> Page[QueueItem]:

@@ -5,8 +5,9 @@ from chamak.bookings.schemas import BookingQuery
 from chamak.business.service import get_slot_hours
 from chamak.content.feed import find_latest_tip
 from chamak.context import USER_ID, UserContext
-from chamak.home.schemas import HomeResponse
+from chamak.home.schemas import HomeResponse, SiteCounts
 from chamak.reminders.models import Reminder
+from chamak.reminders.schemas import ReminderResponse
 from chamak.reminders.service import SELECT_REMINDERS
 from chamak.sites.listing import FILTER_CONDITIONS, IS_OWN_SITE, IS_REMINDER_UNBOOKED
 
@@ -29,9 +30,9 @@ async def get_home(context: UserContext) -> HomeResponse:
     site_counts = await context.db.execute(SELECT_SITE_COUNTS, context.parameters)
     reminders = await context.db.execute(SELECT_NEXT_REMINDERS, context.parameters)
     return HomeResponse(
-        site_counts=site_counts.one(),
+        site_counts=SiteCounts.from_row(site_counts.one()),
         next_booking=bookings.items[0] if bookings.items else None,
-        reminders=reminders.all(),
+        reminders=[ReminderResponse.from_row(row) for row in reminders],
         latest_tip=await find_latest_tip(context),
         slot_hours=await get_slot_hours(context),
     )

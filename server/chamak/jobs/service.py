@@ -53,7 +53,7 @@ async def count_jobs(context: UserContext) -> JobCounts:
         IS_ACTIVE,
         Booking.date.between(context.today, context.today + timedelta(days=6)),
     )
-    return JobCounts.model_validate((await context.db.execute(statement)).one())
+    return JobCounts.from_row((await context.db.execute(statement)).one())
 
 
 async def create_incident(context: UserContext, booking: Booking, body: IncidentCreate) -> None:

@@ -86,4 +86,4 @@ async def list_coverage_gaps(context: Context, query: PageQuery) -> Page[Coverag
     rows, next_cursor = await fetch_page(
         context.db, SELECT_COVERAGE_GAPS, query, sort_key, descending=True
     )
-    return Page(items=[CoverageGap.model_validate(row) for row in rows], next_cursor=next_cursor)
+    return Page(items=[CoverageGap.from_row(row) for row in rows], next_cursor=next_cursor)

@@ -43,7 +43,7 @@ def build_list_item(profile: ProviderProfile, user: User) -> ProviderListItem:
 async def get_provider_counts(context: Context) -> ProviderCounts:
     counts = (func.count().filter(where).label(view) for view, where in VIEW_CONDITIONS.items())
     statement = select(*counts).select_from(ProviderProfile).where(IS_CURRENT_PROVIDER)
-    return ProviderCounts.model_validate((await context.db.execute(statement)).one())
+    return ProviderCounts.from_row((await context.db.execute(statement)).one())
 
 
 async def list_providers(context: Context, query: ProviderQuery) -> Page[ProviderListItem]:

@@ -37,7 +37,7 @@ async def list_reminders(context: UserContext, query: PageQuery) -> Page[Reminde
         query,
         [Reminder.due_date, Reminder.id],
     )
-    items = [ReminderResponse.model_validate(row) for row in rows]
+    items = [ReminderResponse.from_row(row) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
 
 

@@ -86,7 +86,7 @@ async def list_sites(context: UserContext, query: SiteQuery) -> Page[SiteOvervie
     rows, next_cursor = await paginator.fetch_page(
         context.db, query, **context.parameters, pattern=f"%{escape_like(query.search or '')}%"
     )
-    return Page(items=[SiteOverview.model_validate(row) for row in rows], next_cursor=next_cursor)
+    return Page(items=[SiteOverview.from_row(row) for row in rows], next_cursor=next_cursor)
 
 
 async def get_site_overview(context: UserContext, site_id: UUID) -> SiteOverview:
@@ -94,4 +94,4 @@ async def get_site_overview(context: UserContext, site_id: UUID) -> SiteOverview
     row = result.first()
     if row is None:
         raise NotFoundError("site_not_found")
-    return SiteOverview.model_validate(row)
+    return SiteOverview.from_row(row)

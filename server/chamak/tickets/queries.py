@@ -85,7 +85,7 @@ def build_ticket(context: UserContext, row: TicketRow) -> TicketResponse:
     return TicketResponse(
         **row._asdict(),
         booking=build_ticket_booking(context, row) if row.booking_id else None,
-        requester=TicketRequester.model_validate(row) if row.is_requester_visible else None,
+        requester=TicketRequester.from_row(row) if row.is_requester_visible else None,
     )
 
 
@@ -123,7 +123,7 @@ async def list_inbox_tickets(context: UserContext, query: InboxQuery) -> Page[Ti
 
 async def get_message(context: UserContext, message_id: UUID) -> TicketMessageResponse:
     result = await context.db.execute(SELECT_MESSAGES.where(TicketMessage.id == message_id))
-    return TicketMessageResponse.model_validate(result.one())
+    return TicketMessageResponse.from_row(result.one())
 
 
 async def list_messages(
@@ -135,5 +135,5 @@ async def list_messages(
     rows, next_cursor = await fetch_page(
         context.db, statement, query, [TicketMessage.number], descending=True
     )
-    items = [TicketMessageResponse.model_validate(row) for row in rows]
+    items = [TicketMessageResponse.from_row(row) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
