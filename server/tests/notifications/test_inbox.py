@@ -36,7 +36,7 @@ def test_assignment_gives_provider_new_job(provider, assigned_booking):
 def test_notification_is_rendered_in_language_of_reader(customer, assigned_booking):
     entry = list_entries(customer, headers={"Accept-Language": "hi"})[0]
 
-    assert entry["body"] == "सत्यापित प्रोवाइडर 20 जनवरी को सुबह में Home rooftop पर आएँगे।"
+    assert entry["body"] == "सत्यापित प्रोवाइडर 20 जनवरी की सुबह Home rooftop पर आएँगे।"
 
 
 def test_reassignment_reaches_customer_as_one_notification(
