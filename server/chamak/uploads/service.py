@@ -1,9 +1,9 @@
 from collections.abc import Collection
 from uuid import UUID, uuid4
 
+from anyio import CapacityLimiter, to_thread
 from fastapi import UploadFile
 from sqlalchemy import func, select, update
-from starlette.concurrency import run_in_threadpool
 
 from chamak.accounts.models import Role
 from chamak.context import Context, UserContext
@@ -20,6 +20,8 @@ from chamak.uploads.videos import is_mp4_video
 MAX_IMAGE_MEGABYTES = 15
 MAX_VIDEO_MEGABYTES = 50
 BYTES_PER_MEGABYTE = 1024 * 1024
+# Each decode occupies a core, which other requests need too.
+MAX_CONCURRENT_DECODES = 2
 
 UPLOADER_ROLES = {
     UploadPurpose.REPORT_PHOTO: {Role.PROVIDER},
@@ -27,6 +29,8 @@ UPLOADER_ROLES = {
     UploadPurpose.TICKET_PHOTO: set(Role),
     UploadPurpose.CONTENT_MEDIA: {Role.ADMIN},
 }
+
+decode_limiter = CapacityLimiter(MAX_CONCURRENT_DECODES)
 
 
 def check_file_size(byte_count: int, max_megabytes: int) -> None:
@@ -43,7 +47,7 @@ async def check_upload_quota(context: UserContext) -> None:
 
 async def store_image(context: Context, upload: Upload, file: UploadFile) -> None:
     check_file_size(upload.byte_count, MAX_IMAGE_MEGABYTES)
-    image = await run_in_threadpool(normalize_image, file.file)
+    image = await to_thread.run_sync(normalize_image, file.file, limiter=decode_limiter)
     upload.content_type = "image/jpeg"
     upload.byte_count = len(image.content)
     await context.runtime.storage.write_file(upload.file_key, image.content)
@@ -52,7 +56,7 @@ async def store_image(context: Context, upload: Upload, file: UploadFile) -> Non
 
 async def store_video(context: Context, upload: Upload, file: UploadFile) -> None:
     check_file_size(upload.byte_count, MAX_VIDEO_MEGABYTES)
-    if not await run_in_threadpool(is_mp4_video, file.file, upload.byte_count):
+    if not await to_thread.run_sync(is_mp4_video, file.file, upload.byte_count):
         raise InvalidInputError("video_unreadable", field="file")
     upload.content_type = VIDEO_CONTENT_TYPE
     await context.runtime.storage.write_stream(upload.file_key, file.file)
