@@ -47,3 +47,6 @@ export function toApiError({ response }: AxiosError): ApiError {
 export function getErrorMessage(error: unknown): string {
   return error instanceof ApiError ? error.message : i18n.t('common.errors.unexpected');
 }
+
+/** The rejection handler of background work that the user does not wait for. */
+export function ignoreFailure(): void {}

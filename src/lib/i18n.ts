@@ -30,6 +30,15 @@ export function getLanguage(): Language {
   return i18n.language === 'hi' ? 'hi' : 'en';
 }
 
+/** Selects between an English field and its optional Hindi counterpart. */
+export function selectTranslation(
+  language: Language,
+  english: string,
+  hindi: string | null | undefined,
+): string {
+  return language === 'hi' && hindi ? hindi : english;
+}
+
 /** Overrides the phone's language, now and at later launches. */
 export async function saveLanguage(language: Language): Promise<void> {
   await i18n.changeLanguage(language);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
 import { useIsOnline } from '@/lib/connectivity';
+import { ignoreFailure } from '@/lib/errors';
 import { getLanguage } from '@/lib/i18n';
 import { useSession } from '@/lib/SessionContext';
 
@@ -10,10 +11,10 @@ import { renewSession, updateAccount } from '../account';
 
 const RENEWAL_MARGIN_MS = 7 * 24 * 60 * 60 * 1000;
 
-// A failure is retried at the next launch or reconnect, and the HTTP client handles a 401.
-function ignoreFailure(): void {}
-
-/** Keeps the token fresh, and tells the server which language to use for email and pushes. */
+/**
+ * Keeps the token fresh, and tells the server which language to use for email and pushes.
+ * A failure is retried at the next launch or reconnect, and the HTTP client handles a 401.
+ */
 export function useSessionSync(): void {
   // Subscribes to language changes, so that `getLanguage` is read again.
   useTranslation();

@@ -1,16 +1,17 @@
-/** Android can kill the app while the camera is open. These hooks then resume the application. */
+/**
+ * Android can kill the app while the camera is open. These hooks then resume the application.
+ * They ignore failures, because the form works without its backup.
+ */
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import type { LocalFile } from '@/adapters/types';
 import { getAdapters } from '@/lib/adapters';
+import { ignoreFailure } from '@/lib/errors';
 import { deleteFormBackup, findFormBackup, saveFormBackup } from '@/lib/formBackup';
 import { useSession } from '@/lib/SessionContext';
 
 import type { ApplicationFormApi, ApplicationInput } from '../applicationSchema';
-
-// The form works without its backup.
-function ignoreFailure(): void {}
 
 /** Opens the form at launch if it has a backup. */
 export function useResumeApplication(): void {

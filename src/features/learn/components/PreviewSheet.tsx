@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getMediaPreview, Language } from '@/api/generated';
 import { LANGUAGE_NAMES } from '@/features/auth/language';
-import { getLanguage } from '@/lib/i18n';
+import { getLanguage, selectTranslation } from '@/lib/i18n';
 import { useApiQuery } from '@/lib/queries';
 import { colors, radii } from '@/lib/theme';
 import {
@@ -64,10 +64,10 @@ export function PreviewSheet(props: { values: ContentFormValues; onClose: () => 
   const { values, onClose } = props;
   const { t } = useTranslation();
   const [language, setLanguage] = useState<Language>(getLanguage);
-  const isHindi = language === 'hi';
   const title =
-    (isHindi && values.titleHi.trim()) || values.title.trim() || t('learn.editor.untitled');
-  const body = (isHindi && values.bodyHi.trim()) || values.body.trim();
+    selectTranslation(language, values.title.trim(), values.titleHi.trim()) ||
+    t('learn.editor.untitled');
+  const body = selectTranslation(language, values.body.trim(), values.bodyHi.trim());
   const image = values.thumbnailId && (
     <UploadImage
       uploadId={values.thumbnailId}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { AdminContentResponse } from '@/api/generated';
 import { formatRelativeDate, toBusinessDate } from '@/lib/dates';
-import { getLanguage } from '@/lib/i18n';
+import { getLanguage, selectTranslation } from '@/lib/i18n';
 import { spacing } from '@/lib/theme';
 import type { ScreenProps } from '@/navigation/routes';
 import {
@@ -33,7 +33,7 @@ function AdminContentRow(props: { content: AdminContentResponse; onPress: () => 
   return (
     <ContentRow
       type={type}
-      title={getLanguage() === 'hi' && titleHi ? titleHi : title}
+      title={selectTranslation(getLanguage(), title, titleHi)}
       thumbnailId={thumbnailId}
       onPress={props.onPress}
     >

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ServiceKind, type EditableService, type ServiceTemplate } from '@/api/generated';
 import { SERVICE_ICONS } from '@/features/bookings/serviceIcons';
 import { formatRupees } from '@/lib/format';
-import { getLanguage } from '@/lib/i18n';
+import { getLanguage, selectTranslation } from '@/lib/i18n';
 import {
   BackHeader,
   Card,
@@ -24,7 +24,7 @@ import {
 import { useCatalogue, type Catalogue } from '../hooks/useCatalogue';
 
 function getServiceName({ name, nameHi }: ServiceTemplate): string {
-  return getLanguage() === 'hi' && nameHi ? nameHi : name;
+  return selectTranslation(getLanguage(), name, nameHi);
 }
 
 function ServiceCard({ service }: { service: EditableService }): ReactNode {

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { renewSession } from '@/features/auth/account';
 import { getAdapters } from '@/lib/adapters';
 import { probeServer, useIsOnline } from '@/lib/connectivity';
+import { ignoreFailure } from '@/lib/errors';
 import { connectLiveSocket } from '@/lib/liveSocket';
 import { invalidateTopics } from '@/lib/queryCache';
 import { getSession } from '@/lib/session';
@@ -10,10 +11,10 @@ import { useIsForeground } from '@/shared/hooks/useIsForeground';
 
 import { syncPushes } from '../pushSync';
 
-// The next reconnection or change repeats the call.
-function ignoreFailure(): void {}
-
-/** Refetches what the server reports as changed. Returns true once the first attempt has ended. */
+/**
+ * Refetches what the server reports as changed. Returns true once the first attempt has ended.
+ * The next reconnection or change repeats a failed call.
+ */
 export function useLiveSocket(): boolean {
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();

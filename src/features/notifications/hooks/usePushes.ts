@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getAdapters } from '@/lib/adapters';
 import { useIsOnline } from '@/lib/connectivity';
+import { ignoreFailure } from '@/lib/errors';
 import { useSession } from '@/lib/SessionContext';
 import { useIsForeground } from '@/shared/hooks/useIsForeground';
 
@@ -10,10 +11,10 @@ import { openSubject } from '../openSubject';
 import { refreshPermission, useNotificationPermission } from '../permission';
 import { syncPushes } from '../pushSync';
 
-// The next launch or reconnection repeats the call.
-function ignoreFailure(): void {}
-
-/** Keeps the system notifications current, and opens the subject of one that is tapped. */
+/**
+ * Keeps the system notifications current, and opens the subject of one that is tapped.
+ * The next launch or reconnection repeats a failed call.
+ */
 export function usePushes(): void {
   const { user, role } = useSession();
   const { language } = useTranslation().i18n;
