@@ -12,6 +12,7 @@ from chamak.bookings.schemas import BookingCreate
 from chamak.bookings.snapshots import copy_service_fields, copy_site_fields
 from chamak.catalogue.models import Service
 from chamak.catalogue.pricing import calculate_quote
+from chamak.catalogue.service import require_active_service
 from chamak.context import UserContext
 from chamak.core.errors import ConflictError, DomainError, InvalidInputError, NotFoundError
 from chamak.core.idempotency import compute_request_digest, find_retried_id
@@ -20,7 +21,7 @@ from chamak.sites.models import Site
 
 LOCK_SITE_WITH_SERVICE = (
     select(Site, Service)
-    .outerjoin(Service, (Service.id == bindparam("service_id")) & Service.active)
+    .outerjoin(Service, Service.id == bindparam("service_id"))
     .where(IS_OWN_SITE, Site.id == bindparam("site_id"))
     .with_for_update(key_share=True, of=Site)
 )
@@ -62,9 +63,7 @@ async def book_free_slot(context: UserContext, body: BookingCreate) -> UUID:
     row = (await context.db.execute(LOCK_SITE_WITH_SERVICE, parameters)).first()
     if row is None:
         raise NotFoundError("site_not_found")
-    site, service = row
-    if service is None:
-        raise ConflictError("service_unavailable", field="serviceId")
+    site, service = row.Site, require_active_service(row.Service)
     bookings = await insert_bookings(context, [build_booking_row(context, body, site, service)])
     if not bookings:
         raise ConflictError("slot_taken", field="slot")

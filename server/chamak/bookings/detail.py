@@ -100,21 +100,22 @@ def build_report_response(report: Report, checklist_items: list[str]) -> ReportR
 
 
 async def get_booking_detail(context: UserContext, booking_id: UUID) -> BookingDetail:
-    parameters = {"booking_id": booking_id, "user_id": context.user_id}
+    parameters = context.parameters | {"booking_id": booking_id}
     row = (await context.db.execute(SELECT_DETAIL_BY_ROLE[context.role], parameters)).first()
     if row is None:
         raise NotFoundError("booking_not_found")
+    fields = build_summary_fields(context, row)
     language = context.language
     checklist_items = select_translation(language, row.checklist, row.checklist_hi)
     has_site_access = is_site_access_visible(context, row.status)
     has_provider_phone = context.role is not Role.CUSTOMER or row.status in ACTIVE_STATUSES
     return BookingDetail.model_validate(
-        build_summary_fields(context, row)
+        fields
         | {
             "customer_name": row.customer_name if has_site_access else None,
             "customer_phone": row.customer_phone if context.role is not Role.PROVIDER else None,
             "provider_phone": row.provider_phone if has_provider_phone else None,
-            "site_access": SiteAccess.from_row(row) if has_site_access else None,
+            "site_access": SiteAccess.model_validate(fields) if has_site_access else None,
             "inclusions": select_translation(language, row.inclusions, row.inclusions_hi),
             "scope": select_translation(language, row.scope, row.scope_hi),
             "checklist_items": checklist_items,

@@ -43,11 +43,14 @@ async def list_active_services(context: Context) -> list[ServiceResponse]:
     return [localize_service(service, context.language) for service in services]
 
 
-async def get_active_service(context: Context, service_id: UUID) -> Service:
-    service = await context.db.get(Service, service_id)
+def require_active_service(service: Service | None) -> Service:
     if service is None or not service.active:
         raise ConflictError("service_unavailable", field="serviceId")
     return service
+
+
+async def get_active_service(context: Context, service_id: UUID) -> Service:
+    return require_active_service(await context.db.get(Service, service_id))
 
 
 async def list_site_quotes(context: Context, site: Site) -> list[ServiceQuote]:
