@@ -13,8 +13,8 @@ from chamak.emails.mailer import SmtpMailer
 from chamak.emails.models import EmailType, QueuedEmail
 from chamak.emails.queue import queue_email
 from dev import scenarios
+from dev.network import find_free_port
 from tests.concurrency import run_concurrently
-from tests.network import find_free_port
 
 
 class RecordingHandler:

@@ -8,7 +8,7 @@ from contextlib import contextmanager
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
-from tests.network import find_free_port
+from dev.network import find_free_port
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 
